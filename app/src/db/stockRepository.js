@@ -1,0 +1,51 @@
+import { removeNoise } from '../domain/rounding';
+import { saveRecord, saveRecords } from './recordStore/saveRecords';
+import { JSON_LIST } from './recordStore/sql';
+
+/**
+ * Returns a Map from item id to `{stockQty, countedAt}`: the item's latest count plus the moves
+ * dated after it, and the time of that count (null if it was never counted).
+ * @param {string[]} [itemIds] All items by default.
+ */
+export async function getStockLevels(db, itemIds) {
+  const rows = await db.getAll(
+    `SELECT items.id, latest_count.at AS countedAt, ifnull(latest_count.counted_qty, 0) + (
+       SELECT total(delta) FROM stock_moves
+       WHERE item_id = items.id AND deleted = 0 AND at > ifnull(latest_count.at, -1)
+     ) AS stockQty
+     FROM items LEFT JOIN stock_moves AS latest_count ON latest_count.rowid = (
+       SELECT rowid FROM stock_moves INDEXED BY stock_moves_counts
+       WHERE item_id = items.id AND deleted = 0 AND counted_qty IS NOT NULL
+       ORDER BY at DESC, id DESC LIMIT 1
+     ) ${itemIds ? `WHERE items.id IN ${JSON_LIST}` : ''}`,
+    itemIds ? [JSON.stringify(itemIds)] : [],
+  );
+  return new Map(
+    rows.map(({ id, stockQty, countedAt }) => [id, { stockQty: removeNoise(stockQty), countedAt }]),
+  );
+}
+
+/** @param {{itemId: string, delta: number, cause: string, note?: string | null}} adjustment */
+export function saveAdjustment(db, adjustment) {
+  return saveRecord(db, 'stockMove', { ...adjustment, reason: 'adjust', at: db.now });
+}
+
+/**
+ * Saves counts and returns their ids. A count's `delta` records the difference that it found, for
+ * the item's history only: stock restarts from `countedQty`.
+ * @param {{itemId: string, countedQty: number}[]} counts
+ */
+export async function saveCounts(db, counts) {
+  const itemIds = counts.map((count) => count.itemId);
+  const levels = await getStockLevels(db, itemIds);
+  const moves = counts.map(({ itemId, countedQty }) => ({
+    id: db.createId(),
+    itemId,
+    countedQty,
+    delta: removeNoise(countedQty - levels.get(itemId).stockQty),
+    reason: 'count',
+    at: db.now,
+  }));
+  await saveRecords(db, 'stockMove', moves);
+  return moves.map((move) => move.id);
+}

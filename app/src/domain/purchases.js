@@ -1,0 +1,18 @@
+import { sumBy } from './collections';
+import { removeNoise, roundMoney } from './rounding';
+
+/** The stems or pieces that a purchase line brings in. Its `qty` counts packs. */
+export function getLineUnitCount(line) {
+  // 10 stems of a 3-stem pack are stored as 3.333… packs.
+  return removeNoise(line.qty * line.unitsPerPack);
+}
+
+export function getLineTotal(line) {
+  return line.qty * line.unitPriceHT;
+}
+
+/** Adds up lines as an invoice does, each rounded to the cent. */
+export function getPurchaseTotal({ lines, surcharges }) {
+  const linesTotal = sumBy(lines, (line) => roundMoney(getLineTotal(line)));
+  return roundMoney(linesTotal + sumBy(surcharges, (surcharge) => surcharge.amount));
+}
