@@ -18,7 +18,10 @@ const NATIVE_SOURCE_PACKAGES = [
   '@react-navigation',
   '@shopify/flash-list',
   'expo',
+  'fast-check',
+  'pure-rand',
   'react-native',
+  'read-excel-file',
   'standard-navigation',
   'uuid',
 ];
@@ -39,7 +42,7 @@ const nodeProject = {
       },
     ],
   },
-  transformIgnorePatterns: ['/node_modules/(?!uuid/)'],
+  transformIgnorePatterns: ['/node_modules/(?!fast-check/|pure-rand/|read-excel-file/|uuid/)'],
 };
 
 function createPlatformProject(platform) {
