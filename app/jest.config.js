@@ -7,6 +7,7 @@ const NODE_DIRECTORIES = [
   'src/domain',
   'src/importers',
   'src/locales',
+  'src/session',
   'src/sync',
   'test',
 ];

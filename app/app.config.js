@@ -1,0 +1,3 @@
+const { createConfig } = require('./base.config');
+
+module.exports = createConfig('./assets');
