@@ -66,7 +66,7 @@ export const Spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32, xxxl: 48
 
 export const Radius = { badge: 8, control: 12, card: 18, sheet: 26, pill: 999 };
 
-export const Sizes = { touchTarget: 48, control: 50, tile: 44, rowInset: 14 };
+export const Sizes = { touchTarget: 48, control: 50, tile: 44, addButton: 56, rowInset: 14 };
 
 export const Opacity = { pressed: 0.6, disabled: 0.45 };
 

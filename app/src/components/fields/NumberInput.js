@@ -1,0 +1,55 @@
+import { useState } from 'react';
+import { Platform } from 'react-native';
+
+import { parseDecimal } from '../../domain/parseDecimal';
+import { useFormat } from '../../hooks/useFormat';
+import { Input } from './Input';
+
+// The numeric keypads of iOS have no minus key.
+const SIGNED_KEYBOARD = Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'numeric';
+
+function getKeyboardType(isSigned, isInteger) {
+  if (isSigned) return SIGNED_KEYBOARD;
+  return isInteger ? 'number-pad' : 'decimal-pad';
+}
+
+/**
+ * An Input for a number outside a form. `onChange(number, text)` receives null when the text is
+ * empty or not a number. `isMoney` adds the currency symbol and shows two decimals.
+ */
+export function NumberInput({
+  value,
+  onChange,
+  isMoney = false,
+  isInteger = false,
+  isSigned = false,
+  ...inputProps
+}) {
+  const format = useFormat();
+  const formattedValue = format.input(value, isMoney ? 2 : 0);
+  const [text, setText] = useState(formattedValue);
+  const [previousValue, setPreviousValue] = useState(value);
+
+  // A value set from outside replaces the text; the echo of a keystroke ("4," as 4) does not.
+  if (!Object.is(value, previousValue)) {
+    setPreviousValue(value);
+    if (parseDecimal(text) !== value) setText(formattedValue);
+  }
+
+  function handleChangeText(nextText) {
+    setText(nextText);
+    onChange(parseDecimal(nextText), nextText);
+  }
+
+  const symbolSide = format.isCurrencySymbolFirst ? 'prefix' : 'suffix';
+  return (
+    <Input
+      value={text}
+      onChangeText={handleChangeText}
+      keyboardType={getKeyboardType(isSigned, isInteger)}
+      selectTextOnFocus
+      {...(isMoney && { [symbolSide]: format.currencySymbol })}
+      {...inputProps}
+    />
+  );
+}
