@@ -34,11 +34,13 @@ export function createNumberFormatter(locale, currency) {
     return formatValue(amount, { ...currencyStyle, decimals: 0 });
   }
 
-  const zeroAmount = formatWholeMoney(0);
+  function getCurrencySymbol() {
+    const zeroAmount = formatWholeMoney(0);
+    return { symbol: zeroAmount.replace('0', '').trim(), isPrefix: !zeroAmount.startsWith('0') };
+  }
 
   return {
-    currencySymbol: zeroAmount.replace('0', '').trim(),
-    isCurrencySymbolFirst: !zeroAmount.startsWith('0'),
+    getCurrencySymbol,
     money: (amount) => formatMoney(amount),
     wholeMoney: formatWholeMoney,
     signedMoney: (amount) => formatMoney(amount, { isSigned: true }),

@@ -1,3 +1,4 @@
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { getTaxName } from '../constants/countries';
@@ -8,11 +9,7 @@ import { getLocale } from '../formatting/getLocale';
 
 const DEFAULT_CURRENCY = 'EUR';
 
-/** Memoizes a pure function, so that every row of a list shares one set of Intl objects. */
-const formatByKey = new Map();
-
-function createShopFormat(i18n, language, country, currency) {
-  const t = i18n.getFixedT(language, 'common');
+function createShopFormat(t, language, country, currency) {
   const formatter = createFormatter({ locale: getLocale(language, country), currency });
 
   function formatUnit(count, unit) {
@@ -34,15 +31,12 @@ function createShopFormat(i18n, language, country, currency) {
  * @param {{ country: string, currency: string }} [shop] Replaces the saved settings, as in Setup.
  */
 export function useFormat(shop) {
-  const { i18n } = useTranslation();
+  const { t, i18n } = useTranslation();
+  const language = i18n.resolvedLanguage;
   const settings = useSettings();
   const { country, currency = DEFAULT_CURRENCY } = shop ?? settings ?? {};
-  return getShopFormat(i18n, i18n.resolvedLanguage, country, currency);
-}
-
-function getShopFormat(i18n, language, country, currency) {
-  const key = `${language}/${country}/${currency}`;
-  if (!formatByKey.has(key))
-    formatByKey.set(key, createShopFormat(i18n, language, country, currency));
-  return formatByKey.get(key);
+  return useMemo(
+    () => createShopFormat(t, language, country, currency),
+    [t, language, country, currency],
+  );
 }

@@ -16,7 +16,7 @@ export function NumberField({
   name,
   limits = {},
   isRequired = false,
-  isInteger = limits.type === 'integer',
+  isInteger = limits.isInteger,
   validate,
   onValueChange,
   ...inputProps
@@ -27,7 +27,7 @@ export function NumberField({
 
   function validateNumber(number, formValues) {
     if (Number.isFinite(number)) {
-      const error = findNumberError(number, isInteger ? { ...limits, type: 'integer' } : limits);
+      const error = findNumberError(number, { ...limits, isInteger });
       if (error) return t(error.key, { limit: format.number(error.limit, 4) });
     } else if (hasInvalidTextRef.current) {
       return t('validation.number');

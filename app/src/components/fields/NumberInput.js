@@ -13,6 +13,11 @@ function getKeyboardType(isSigned, isInteger) {
   return isInteger ? 'number-pad' : 'decimal-pad';
 }
 
+function getCurrencyProps(format) {
+  const { symbol, isPrefix } = format.getCurrencySymbol();
+  return isPrefix ? { prefix: symbol } : { suffix: symbol };
+}
+
 /**
  * An Input for a number outside a form. `onChange(number, text)` receives null when the text is
  * empty or not a number. `isMoney` adds the currency symbol and shows two decimals.
@@ -41,14 +46,13 @@ export function NumberInput({
     onChange(parseDecimal(nextText), nextText);
   }
 
-  const symbolSide = format.isCurrencySymbolFirst ? 'prefix' : 'suffix';
   return (
     <Input
       value={text}
       onChangeText={handleChangeText}
       keyboardType={getKeyboardType(isSigned, isInteger)}
       selectTextOnFocus
-      {...(isMoney && { [symbolSide]: format.currencySymbol })}
+      {...(isMoney && getCurrencyProps(format))}
       {...inputProps}
     />
   );

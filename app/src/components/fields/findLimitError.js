@@ -6,7 +6,7 @@ const EMAIL_PATTERN = /^[^\s@]+@[^\s@]+\.[^\s@]+$/;
 /** As in OpenAPI 3.0, `exclusiveMinimum` and `exclusiveMaximum` are booleans. */
 export function findNumberError(value, limits) {
   const { minimum = -Infinity, maximum = Infinity, exclusiveMinimum, exclusiveMaximum } = limits;
-  if (limits.type === 'integer' && !Number.isInteger(value)) return { key: 'validation.integer' };
+  if (limits.isInteger && !Number.isInteger(value)) return { key: 'validation.integer' };
   if (exclusiveMinimum && value <= minimum)
     return { key: 'validation.exclusiveMinimum', limit: minimum };
   if (exclusiveMaximum && value >= maximum)
