@@ -1,0 +1,35 @@
+/**
+ * @type {import('./index').StarterRow[]}
+ */
+// prettier-ignore
+export const FOLIAGE_ROWS = [
+  ['eucalyptus', 'Eucalyptus cinerea', 'Eucalyptus cinerea', 10, 4.75, 'eucalyptus', 'sage'],
+  ['eucalyptusParvifolia', 'Eucalyptus parvifolia', 'Eucalyptus parvifolia', 10, 5, 'sprig', 'sage'],
+  ['eucalyptusPopulus', 'Eucalyptus populus', 'Eucalyptus populus', 10, 6.5, 'eucalyptus', 'green'],
+  ['eucalyptusBabyBlue', 'Eucalyptus Baby Blue', 'Eucalyptus Baby Blue', 10, 5.5, 'eucalyptus', 'sky'],
+  ['pistachio', 'Pistachio', 'Pistachier lentisque', 10, 3.8, 'sprig', 'green'],
+  ['ruscus', 'Ruscus', 'Ruscus', 10, 3.5, 'sprig', 'green'],
+  ['ruscusItalian', 'Italian ruscus', 'Ruscus italien', 10, 9, 'sprig', 'lime'],
+  ['pittosporum', 'Pittosporum', 'Pittosporum', 10, 4.5, 'sprig', 'lime'],
+  ['olive', 'Olive branch', 'Olivier', 10, 6.5, 'sprig', 'sage'],
+  ['ivy', 'Ivy', 'Lierre', 10, 4, 'sprig', 'green'],
+  ['salal', 'Salal', 'Salal', 20, 6, 'leaf', 'green'],
+  ['aspidistra', 'Aspidistra', 'Aspidistra', 10, 3, 'leaf', 'green'],
+  ['cordyline', 'Cordyline', 'Cordyline', 10, 4, 'leaf', 'burgundy'],
+  ['magnolia', 'Magnolia leaves', 'Feuillage de magnolia', 5, 9, 'leaf', 'terracotta', [10, 2]],
+  ['beech', 'Copper beech', 'Hêtre pourpre', 10, 7, 'sprig', 'terracotta', [6, 10]],
+  ['dustyMiller', 'Dusty miller', 'Cinéraire maritime', 10, 5, 'fern', 'grey', [6, 11]],
+  ['leatherleaf', 'Leatherleaf fern', 'Fougère cuir', 20, 4.5, 'fern', 'green'],
+  ['asparagus', 'Asparagus fern', 'Asparagus plumosus', 10, 4, 'fern', 'lime'],
+  ['palm', 'Phoenix palm', 'Palme de phœnix', 10, 3.5, 'fern', 'green'],
+  ['monstera', 'Monstera leaf', 'Feuille de monstera', 10, 7, 'monstera', 'green'],
+  ['aralia', 'Aralia leaf', 'Feuille d’aralia', 10, 3.5, 'monstera', 'lime'],
+  ['bearGrass', 'Bear grass', 'Beargrass', 50, 2.5, 'grass', 'green'],
+  ['panicum', 'Panicum Fountain', 'Panicum Fontaine', 10, 4, 'grass', 'lime'],
+  ['pampas', 'Pampas grass', 'Herbe de la pampa', 5, 10, 'plume', 'kraft'],
+  ['lagurus', 'Bunny tails', 'Lagurus', 50, 6, 'plume', 'cream'],
+  ['wheat', 'Dried wheat', 'Blé séché', 50, 4.5, 'plume', 'yellow'],
+  ['nobleFir', 'Noble fir', 'Sapin nobilis', 10, 12, 'pine', 'sage', [11, 12]],
+  ['pine', 'Pine', 'Pin', 10, 8, 'pine', 'green', [11, 1]],
+  ['pussyWillow', 'Pussy willow', 'Saule à chatons', 10, 7, 'branch', 'grey', [1, 3]],
+];

@@ -1,0 +1,40 @@
+/**
+ * Flowers with a short vase life or that bruise easily.
+ * @type {import('./index').StarterRow[]}
+ */
+// prettier-ignore
+export const FRAGILE_FLOWER_ROWS = [
+  ['ranunculus', 'Ranunculus', 'Renoncule', 10, 9.35, 'ranunculus', 'peach', [12, 5]],
+  ['ranunculusHanoi', 'Ranunculus Clooney Hanoi', 'Renoncule Clooney Hanoï', 10, 16, 'ranunculus', 'blush', [12, 4]],
+  ['ranunculusWhite', 'Ranunculus, white', 'Renoncule blanche', 10, 9, 'ranunculus', 'white', [12, 5]],
+  ['anemone', 'Anemone', 'Anémone', 10, 6, 'anemone', 'purple', [11, 4]],
+  ['anemoneWhite', 'Anemone Mistral White', 'Anémone Mistral blanche', 10, 7, 'anemone', 'white', [11, 4]],
+  ['mimosa', 'Mimosa', 'Mimosa', 10, 9, 'cluster', 'yellow', [1, 3]],
+  ['peony', 'Peony Sarah Bernhardt', 'Pivoine Sarah Bernhardt', 10, 19, 'peony', 'blush', [4, 6]],
+  ['peonyCoralCharm', 'Peony Coral Charm', 'Pivoine Coral Charm', 10, 24, 'peony', 'peach', [4, 6]],
+  ['peonyDuchesse', 'Peony Duchesse de Nemours', 'Pivoine Duchesse de Nemours', 10, 20, 'peony', 'white', [4, 6]],
+  ['peonyRedCharm', 'Peony Red Charm', 'Pivoine Red Charm', 10, 26, 'peony', 'red', [4, 6]],
+  ['gardenRoseJuliet', 'Garden rose Juliet', 'Rose de jardin Juliet', 12, 42, 'peony', 'peach'],
+  ['gardenRoseOHara', 'Garden rose Pink O’Hara', 'Rose de jardin Pink O’Hara', 12, 30, 'peony', 'pink'],
+  ['hydrangea', 'Hydrangea, blue', 'Hortensia bleu', 10, 30, 'hydrangea', 'blue', [5, 10]],
+  ['hydrangeaWhite', 'Hydrangea, white', 'Hortensia blanc', 10, 30, 'hydrangea', 'white', [5, 10]],
+  ['hydrangeaPink', 'Hydrangea, pink', 'Hortensia rose', 10, 30, 'hydrangea', 'pink', [5, 10]],
+  ['viburnum', 'Guelder rose', 'Viorne boule de neige', 10, 18, 'hydrangea', 'lime', [2, 5]],
+  ['dahlia', 'Dahlia', 'Dahlia', 10, 9, 'dahlia', 'burgundy', [7, 10]],
+  ['dahliaCafeAuLait', 'Dahlia Café au Lait', 'Dahlia Café au Lait', 10, 18, 'dahlia', 'cream', [7, 10]],
+  ['zinnia', 'Zinnia', 'Zinnia', 10, 6, 'ranunculus', 'orange', [7, 10]],
+  ['sweetPea', 'Sweet pea', 'Pois de senteur', 10, 6.5, 'lisianthus', 'lilac', [3, 7]],
+  ['poppy', 'Icelandic poppy', 'Pavot d’Islande', 10, 10, 'blossom', 'orange', [1, 5]],
+  ['cosmos', 'Cosmos', 'Cosmos', 10, 6, 'blossom', 'pink', [7, 10]],
+  ['hellebore', 'Hellebore', 'Hellébore', 10, 14, 'blossom', 'burgundy', [12, 3]],
+  ['clematis', 'Clematis', 'Clématite', 10, 12, 'blossom', 'purple', [4, 10]],
+  ['nigella', 'Love-in-a-mist', 'Nigelle', 10, 4.5, 'blossom', 'sky', [5, 8]],
+  ['cornflower', 'Cornflower', 'Bleuet', 10, 3.5, 'carnation', 'blue', [5, 8]],
+  ['scabiosa', 'Scabious', 'Scabieuse', 10, 6.5, 'dahlia', 'lilac', [5, 10]],
+  ['delphinium', 'Delphinium', 'Delphinium', 10, 13, 'spike', 'blue', [5, 9]],
+  ['lilac', 'Lilac', 'Lilas', 10, 22, 'spike', 'lilac', [2, 5]],
+  ['muscari', 'Grape hyacinth', 'Muscari', 10, 4, 'spike', 'blue', [1, 4]],
+  ['astilbe', 'Astilbe', 'Astilbe', 10, 9, 'plume', 'blush', [5, 9]],
+  ['ammi', 'Queen Anne’s lace', 'Ammi', 10, 6, 'gypsophila', 'cream', [5, 9]],
+  ['lilyOfTheValley', 'Lily of the valley', 'Muguet', 10, 8, 'bell', 'white', [4, 5]],
+];
