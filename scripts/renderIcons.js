@@ -3,6 +3,7 @@ import path from 'node:path';
 import { chromium } from '@playwright/test';
 import { renderDaisySvg } from '../app/src/artwork/renderDaisySvg';
 import { Colors } from '../app/src/constants/theme';
+import { findChromium } from '../e2e/support/findChromium';
 
 const OUTPUT_DIRECTORY = path.join(__dirname, '../app/assets');
 
@@ -15,7 +16,6 @@ const ICONS = [
   },
   // Android launchers may crop everything outside the central 66/108 of an adaptive icon.
   { fileName: 'adaptive-icon.png', size: 1024, daisy: { size: 580, petalColor: Colors.onPrimary } },
-  // Android 12 and later crop the splash image to a circle.
   { fileName: 'splash-icon.png', size: 1024, daisy: { size: 1000 } },
   // Android uses only the alpha channel of a notification icon.
   {
@@ -38,7 +38,7 @@ async function renderIcon(page, { fileName, size, background = 'transparent', da
 
 async function renderIcons() {
   const browser = await chromium.launch({
-    executablePath: process.env.CHROMIUM_PATH ?? '/usr/bin/chromium',
+    executablePath: findChromium(),
   });
   try {
     const page = await browser.newPage();

@@ -2,7 +2,7 @@
 
 /** Rows of [shape, usual colour, keywords], for each kind of item. */
 export const PLANT_KEYWORDS = [
-  ['rose', 'red', 'rose, rosier, naomi, avalanche'],
+  ['rose', 'red', 'rose, lavender rose, lilac rose, rosier, naomi, avalanche'],
   ['ranunculus', 'peach', 'ranunculus, renoncule, camellia, camelia, zinnia, marigold, souci'],
   [
     'daisy',

@@ -1,14 +1,18 @@
 // Lays shapes out in a 100 × 100 box. A slot is the second parameter of `placeDrawing`.
-import { drawShape, isFlowerHead } from './shapes';
-import { fillPath, getPolarPoint, placeDrawing, strokePath } from './svgElements';
 import { Fixed } from './palette';
+import { drawShape, isFlowerHead } from './shapes';
+import { drawCircle, fillPath, getPolarPoint, placeDrawing, strokePath } from './svgElements';
 
 const DEFAULT_FOLIAGE = { shape: 'eucalyptus', color: 'sage' };
 const DEFAULT_RIBBON = { shape: 'ribbon', color: 'pink' };
 const WRAP =
   fillPath('M22 52L50 96L78 52z', '#E3C59B') + fillPath('M22 52L50 96L56 62z', '#D4B07E');
+const STALKS = strokePath('M50 64V44M49 62L33 46M51 62l16-16', Fixed.stem, 1.2);
+/** Fills the gaps between flower heads. */
+const GREENERY = drawCircle([50, 44], 13, Fixed.stem);
 
 // Slots are listed back to front. `rank` is the index of the item to draw, 0 being the main one.
+const MAX_RANK = 6;
 const FOLIAGE_SLOTS = [
   { rank: 0, x: 25, y: 34, angle: -38, scale: 0.85 },
   { rank: 1, x: 75, y: 34, angle: 28, scale: 0.85 },
@@ -32,7 +36,7 @@ const FRONT_STEM_SLOTS = [
 ];
 const WREATH_SLOTS = [310, 50, 250, 110, 215, 145, 180].map((angle, index) => {
   const [x, y] = getPolarPoint(angle, 29, [50, 50]);
-  return { rank: 6 - index, x, y, scale: 0.42 + index * 0.035 };
+  return { rank: MAX_RANK - index, x, y, scale: 0.42 + index * 0.035 };
 });
 
 /** Where each container stands, so that its rim lies just under the flowers. */
@@ -47,9 +51,8 @@ const CONTAINER_SLOTS = {
 
 function fillSlots(slots, items) {
   if (items.length === 0) return '';
-  return slots
-    .map((slot) => placeDrawing(drawShape(items[slot.rank % items.length]), slot))
-    .join('');
+  const drawings = items.slice(0, MAX_RANK + 1).map(drawShape);
+  return slots.map((slot) => placeDrawing(drawings[slot.rank % drawings.length], slot)).join('');
 }
 
 function selectHeadSlots(heads, hasStems) {
@@ -64,14 +67,11 @@ function drawBouquetLayers({ flowers, foliage }) {
   const stems =
     flowers.length > 0 ? flowers.filter((flower) => !isFlowerHead(flower.shape)) : foliage;
   const stemSlots = heads.length > 0 ? BACK_STEM_SLOTS : [...BACK_STEM_SLOTS, ...FRONT_STEM_SLOTS];
-  const stalks = strokePath(
-    'M50 64V40M49 62L35 47M51 62l14-15M49 62l-6-20M51 62l6-20',
-    Fixed.stem,
-    1.2,
-  );
+  const greenery = heads.length > 0 ? GREENERY : '';
   return {
     back:
-      stalks +
+      STALKS +
+      greenery +
       fillSlots(FOLIAGE_SLOTS, foliage.length > 0 ? foliage : [DEFAULT_FOLIAGE]) +
       fillSlots(stemSlots, stems),
     front: fillSlots(selectHeadSlots(heads, stems.length > 0), heads),

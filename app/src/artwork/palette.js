@@ -15,8 +15,8 @@ export const PALETTE = {
   orange: { light: '#FFB259', medium: '#F7862B', dark: '#C9540F', tint: '#FFF0DE' },
   yellow: { light: '#FDE58A', medium: '#F9CB3A', dark: '#E5A50F', tint: '#FEF8DE' },
   // Cream and white take a darker tint, since they would vanish on a pale tile.
-  cream: { light: '#FFF8E3', medium: '#F3E0B2', dark: '#C9A764', tint: '#EBE4D8' },
-  white: { light: '#FFFFFF', medium: '#EEEDE1', dark: '#AEB396', tint: '#D9E6DE' },
+  cream: { light: '#FFF8E3', medium: '#F3E0B2', dark: '#C9A764', tint: '#E3D8C6' },
+  white: { light: '#FFFFFF', medium: '#F1EFE3', dark: '#A3AB88', tint: '#C6DBCF' },
   lilac: { light: '#E6D7F8', medium: '#C1A2EA', dark: '#8F67C9', tint: '#F6F1FD' },
   purple: { light: '#DCCBF7', medium: '#8B5CD6', dark: '#5B34A3', tint: '#F1EBFC' },
   blue: { light: '#B4CDF8', medium: '#6B93E8', dark: '#3A58B8', tint: '#EAF0FD' },

@@ -18,5 +18,5 @@ export function renderCompositionSvg({ items, size = 48 }) {
     return renderItemSvg({ ...(mainItems.containers[0] ?? mainItems.supplies[0]), size });
   }
   const { tint } = getTones(mainPlant.color);
-  return wrapInTile(drawArrangement(mainItems), { size, boxSize: 100, padding: 5, tint });
+  return wrapInTile(drawArrangement(mainItems), { size, boxSize: 100, padding: 3, tint });
 }

@@ -124,13 +124,13 @@ const SCENES = {
   ],
   error: () => [
     strokePath('M46 60c0-18 2-32 12-32c5 0 8 4 9 9', Fixed.stem, 2),
+    drawBlades([[46, 52, -65, 17, 7]], Fixed.leaf),
     drawBlades(
       [
-        [46, 52, -65, 17, 7],
-        [76, 68, 150, 9, 5],
-        [67, 80, 80, 9, 5],
+        [74, 62, 150, 9, 4],
+        [66, 82, 80, 9, 4],
       ],
-      Fixed.leaf,
+      pink.light,
     ),
     placeShape('daisy', 'pink', 67, 43, 0.6),
     placeShape('pot', 'terracotta', 46, 70, 0.8),

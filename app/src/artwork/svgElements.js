@@ -46,7 +46,7 @@ export function traceEllipse(center, radiusX, radiusY, angle = 0) {
   const start = formatPoint(getPolarPoint(angle, radiusY, center));
   const end = formatPoint(getPolarPoint(angle, -radiusY, center));
   const arc = `A${radiusX} ${radiusY} ${roundTo(angle, 1)} 0 1`;
-  // Two quarter arcs and their mirror: a half arc is distorted by the rounding of its end points.
+  // Four quarter arcs, since a half arc is distorted by the rounding of its end points.
   const right = formatPoint(getPolarPoint(angle + 90, radiusX, center));
   const left = formatPoint(getPolarPoint(angle - 90, radiusX, center));
   return `M${start}${arc} ${right}${arc} ${end}${arc} ${left}${arc} ${start}z`;
@@ -118,9 +118,13 @@ export function placeDrawing(markup, { x = CENTER, y = CENTER, angle = 0, scale 
   return `<g transform="translate(${formatPoint([x, y])}) rotate(${angle}) scale(${scale}) translate(-24 -24)">${markup}</g>`;
 }
 
-export function repeatAroundCenter(markup, count, startAngle = 0) {
-  return listAngles(count, startAngle)
-    .map((angle) => placeDrawing(markup, { angle }))
+/** A ring of `count` copies of `pathData`, a petal that points straight up. */
+export function drawPetalRing(pathData, count, color, outline) {
+  return listAngles(count)
+    .map(
+      (angle) =>
+        `<path d="${pathData}" transform="rotate(${angle} 24 24)" fill="${color}"${outline}/>`,
+    )
     .join('');
 }
 

@@ -82,7 +82,7 @@ function drawWreath({ light, medium, dark }) {
     drawCircle([24, 24], 14.5, 'none', createOutline(dark, 6)),
     drawBlades(listLeaves(62, 0), medium),
     drawBlades(listLeaves(128, 10), light),
-    drawDots(listRingPoints(7, 15, 12), 1.5, PALETTE.red.medium),
+    drawDots(listRingPoints(7, 15, 12), 1.4, PALETTE.cream.light),
   ];
 }
 

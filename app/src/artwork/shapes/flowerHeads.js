@@ -6,11 +6,11 @@ import {
   drawCircle,
   drawDots,
   drawOvalPetals,
+  drawPetalRing,
   drawPointedPetals,
   fillPath,
   listRingPoints,
   placeDrawing,
-  repeatAroundCenter,
   strokePath,
   traceLine,
 } from '../svgElements';
@@ -134,12 +134,13 @@ function drawSunflower({ medium, dark }) {
 function drawCarnation({ light, medium, dark }) {
   const petal =
     'M24 24L13 9.5l3 .3l.3-3.5l2.8 1.5l1.5-3.3L23 6.8l2-3l1.8 3l3-1.8l.7 3.2l3.3-.7L33 11z';
-  const ring = (color, outline, count) =>
-    repeatAroundCenter(fillPath(petal, color, outline), count);
   return [
-    ring(medium, createOutline(dark, 0.6, 0.5), 6),
-    placeDrawing(ring(light, createOutline(medium, 0.8), 5), { angle: 30, scale: 0.74 }),
-    placeDrawing(ring(medium, createOutline(dark, 1.2, 0.5), 5), { scale: 0.45 }),
+    drawPetalRing(petal, 6, medium, createOutline(dark, 0.6, 0.5)),
+    placeDrawing(drawPetalRing(petal, 5, light, createOutline(medium, 0.8)), {
+      angle: 30,
+      scale: 0.74,
+    }),
+    placeDrawing(drawPetalRing(petal, 5, medium, createOutline(dark, 1.2, 0.5)), { scale: 0.45 }),
     drawPointedPetals({ count: 5, startAngle: 30, length: 4, width: 2.4 }, dark),
   ];
 }
@@ -212,7 +213,7 @@ function drawOrchid({ light, medium, dark }) {
 function drawBlossom({ light, medium, dark }) {
   const petal = 'M24 24C14 19 11 9 17 5.5c3-1.5 5-.5 7 1c2-1.5 4-2.5 7-1C37 9 34 19 24 24z';
   return [
-    repeatAroundCenter(fillPath(petal, light, createOutline(medium)), 5),
+    drawPetalRing(petal, 5, light, createOutline(medium)),
     drawPointedPetals({ count: 5, length: 13, width: 6.5 }, medium),
     drawDots(listRingPoints(10, 5.4), 0.9, dark),
     drawCircle(CENTER, 3.4, Fixed.pollen),
@@ -222,8 +223,8 @@ function drawBlossom({ light, medium, dark }) {
 function drawLisianthus({ light, medium, dark }) {
   const petal = 'M24 24C12 25 5 17 9 11c1-4 5-3 7-5c3-3 6 0 9-1c8 1 10 11-1 19z';
   return [
-    repeatAroundCenter(fillPath(petal, medium, createOutline(dark, 0.6, 0.5)), 5),
-    placeDrawing(repeatAroundCenter(fillPath(petal, light, createOutline(medium, 1.1)), 4), {
+    drawPetalRing(petal, 5, medium, createOutline(dark, 0.6, 0.5)),
+    placeDrawing(drawPetalRing(petal, 4, light, createOutline(medium, 1.1)), {
       angle: 25,
       scale: 0.64,
     }),

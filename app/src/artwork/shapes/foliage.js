@@ -156,20 +156,12 @@ function drawBranch({ light, medium, dark }) {
 }
 
 function drawPlume({ light, medium, dark }) {
-  const outerTufts = {
-    count: 8,
-    bottom: 36,
-    top: 13,
-    angle: 34,
-    length: 18,
-    tipLength: 10,
-    width: 4,
-  };
-  const innerTufts = { ...outerTufts, top: 17, angle: 17, length: 13, width: 2.6 };
+  const wisps = { count: 13, bottom: 36, top: 11, angle: 44, length: 15, tipLength: 8, width: 1.5 };
+  const innerWisps = { ...wisps, count: 9, top: 14, angle: 24, length: 12, width: 2 };
   return [
-    drawLeafletPairs(outerTufts, medium, medium),
-    drawLeafletPairs(innerTufts, light, light),
-    strokePath('M24 45V20', dark, 1.1),
+    drawLeafletPairs(wisps, medium, medium),
+    drawLeafletPairs(innerWisps, light, light),
+    strokePath('M24 45V18', dark, 1.1),
   ];
 }
 
