@@ -16,9 +16,9 @@ export function createClock(getDeviceTime, savedState) {
   return {
     getTime,
 
-    /** Returns a timestamp later than every previous one. */
-    createTimestamp() {
-      lastTimestamp = Math.max(getTime(), lastTimestamp + 1);
+    /** Returns a timestamp later than every previous one, and than `earlierTimestamp`. */
+    createTimestamp(earlierTimestamp = 0) {
+      lastTimestamp = Math.max(getTime(), lastTimestamp + 1, earlierTimestamp + 1);
       return lastTimestamp;
     },
 

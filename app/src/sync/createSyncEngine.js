@@ -36,6 +36,7 @@ export function createSyncEngine(dependencies) {
       const stoppedSession = session;
       session = null;
       await stoppedSession?.stop();
+      status.update({ state: 'idle' });
     },
 
     /** Resolves after one attempt to send and receive everything. The status holds the result. */

@@ -40,10 +40,7 @@ export async function repairTimestamps(db, clock) {
   // The server accepts timestamps up to a minute ahead, and an edit must follow what it replaces.
   const { latestSyncedTimestamp } = await getSyncState(db);
   const replacements = new Map(
-    futureTimestamps.map((timestamp, index) => [
-      timestamp,
-      Math.max(clock.createTimestamp(), latestSyncedTimestamp + 1 + index),
-    ]),
+    futureTimestamps.map((timestamp) => [timestamp, clock.createTimestamp(latestSyncedTimestamp)]),
   );
   for (const record of records) repairRecord(record, replacements, db.today);
   await writePendingRecords(db, records);

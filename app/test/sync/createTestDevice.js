@@ -26,16 +26,15 @@ export function openSilentSocket() {
  * @param {object} options
  * @param {{httpClient: object, openSocket: Function}} options.network
  * @param {{token: string, account: {id: string}}} options.session
- * @param {string} [options.databasePath]
+ * @param {object} [options.connection] An in-memory database by default.
  */
 export async function createTestDevice({
   network,
   session,
-  databasePath,
+  connection = openNodeDatabase(),
   getDeviceTime = () => Date.now(),
   imageStore = createFakeImageStore(),
 }) {
-  const connection = openNodeDatabase(databasePath);
   const store = await openStore({ connection, getDeviceTime, createId: randomUUID });
   const foreground = createEventSource();
   const reconnect = createEventSource();
