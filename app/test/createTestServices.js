@@ -1,0 +1,41 @@
+import { randomUUID } from 'node:crypto';
+import { unavailableBilling } from '../src/services/unavailableBilling';
+import { createFakeImageStore } from './fakeImageStore';
+import { createFakeDatabases } from './fakes/createFakeDatabases';
+import { createFakeDatePicker } from './fakes/createFakeDatePicker';
+import { createFakeDocumentServices } from './fakes/createFakeDocumentServices';
+import { createFakeLifecycle } from './fakes/createFakeLifecycle';
+import { createFakePreferences, createFakeTokenStore } from './fakes/createFakeStorage';
+
+/** The services of one phone connected to `server`. `setOnline(isOnline)` switches its network. */
+export function createTestServices({ server, clock, language = 'en' }) {
+  const network = server.connectDevice();
+  const lifecycle = createFakeLifecycle();
+  const { files, printer, sharing } = createFakeDocumentServices();
+
+  return {
+    billing: unavailableBilling,
+    clock,
+    createId: () => randomUUID(),
+    databases: createFakeDatabases(),
+    datePicker: createFakeDatePicker(),
+    files,
+    haptics: { notifySuccess: jest.fn(), notifySelection: jest.fn() },
+    httpClient: network.httpClient,
+    imagePicker: { takePhoto: jest.fn(async () => null), pickPhotos: jest.fn(async () => []) },
+    imageStore: createFakeImageStore(),
+    lifecycle,
+    locale: { getLanguageCodes: () => [language], getRegionCode: () => 'FR' },
+    openSocket: network.openSocket,
+    preferences: createFakePreferences(),
+    printer,
+    sharing,
+    systemSettings: { open: jest.fn() },
+    tokenStore: createFakeTokenStore(),
+
+    setOnline(isOnline) {
+      network.setOnline(isOnline);
+      if (isOnline) lifecycle.emitReconnect();
+    },
+  };
+}
