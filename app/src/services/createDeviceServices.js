@@ -7,6 +7,7 @@ import { files } from './files';
 import { haptics } from './haptics';
 import { createHttpClient } from './httpClient';
 import { imagePicker } from './imagePicker';
+import { imageStore } from './imageStore';
 import { lifecycle } from './lifecycle';
 import { locale } from './locale';
 import { printer } from './printer';
@@ -26,6 +27,7 @@ export function createDeviceServices({ apiUrl, billing }) {
     haptics,
     httpClient: createHttpClient(apiUrl),
     imagePicker,
+    imageStore,
     lifecycle,
     locale,
     openSocket: (token) => openSocket(apiUrl, token),

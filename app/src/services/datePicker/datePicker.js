@@ -3,7 +3,7 @@ import { AndroidPicker } from './AndroidPicker';
 import { IosPicker } from './IosPicker';
 
 /**
- * Mount `<Picker mode value minimumDate maximumDate onChange onDismiss />` while the user picks.
+ * A component. Mount `<Picker mode value minimumDate maximumDate onChange onDismiss />` while the user picks.
  * `mode` is "date" or "time". It calls either `onChange(date)` or `onDismiss()`, once.
  */
-export const datePicker = { Picker: Platform.select({ ios: IosPicker, android: AndroidPicker }) };
+export const datePicker = Platform.select({ ios: IosPicker, android: AndroidPicker });

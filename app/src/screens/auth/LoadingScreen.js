@@ -1,0 +1,9 @@
+import { LoadingState, Screen } from '../../components';
+
+export function LoadingScreen() {
+  return (
+    <Screen>
+      <LoadingState />
+    </Screen>
+  );
+}

@@ -1,0 +1,7 @@
+import { useTranslation } from 'react-i18next';
+import { Screen } from '../../components';
+
+export function CompositionsScreen() {
+  const { t } = useTranslation('more');
+  return <Screen title={t('tabs.Compositions')} />;
+}

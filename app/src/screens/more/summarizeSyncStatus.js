@@ -1,0 +1,18 @@
+/**
+ * Picks the one fact that matters most in a SyncStatus.
+ * @returns {{key: string, count?: number, icon: string, tone: string}} `key` is under `more:sync`.
+ */
+export function summarizeSyncStatus({ state, pendingCount, rejectedCount }) {
+  if (state === 'updateRequired') return { key: state, icon: 'arrow-up-circle', tone: 'error' };
+  if (rejectedCount > 0) {
+    return { key: 'rejected', count: rejectedCount, icon: 'alert-circle', tone: 'error' };
+  }
+  if (state === 'offline') {
+    const key = pendingCount > 0 ? 'offlinePending' : 'offline';
+    return { key, count: pendingCount, icon: 'cloud-offline', tone: 'warning' };
+  }
+  if (state === 'error') return { key: state, icon: 'warning', tone: 'warning' };
+  if (state === 'syncing' || pendingCount > 0)
+    return { key: 'syncing', icon: 'sync', tone: 'neutral' };
+  return { key: 'upToDate', icon: 'cloud-done', tone: 'good' };
+}
