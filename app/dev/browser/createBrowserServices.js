@@ -1,0 +1,25 @@
+import { createDeviceServices } from '../../src/services/createDeviceServices';
+import { getSocketUrl } from '../../src/services/socket';
+import { BrowserPicker } from './BrowserPicker';
+import { createDocumentServices } from './createDocumentServices';
+import { imagePicker } from './imagePicker';
+import { imageStore } from './imageStore';
+import { tokenStore } from './tokenStore';
+
+/** The device services, with a stand-in for each one that a browser lacks. */
+export function createBrowserServices({ apiUrl, billing }) {
+  const { files, printer, sharing } = createDocumentServices();
+  return {
+    ...createDeviceServices({ apiUrl, billing }),
+    datePicker: BrowserPicker,
+    files,
+    imagePicker,
+    imageStore,
+    // A browser cannot set headers on a WebSocket.
+    openSocket: (token) => new WebSocket(`${getSocketUrl(apiUrl)}?token=${token}`),
+    printer,
+    sharing,
+    systemSettings: { open: async () => window.alert('A phone opens its settings here.') },
+    tokenStore,
+  };
+}
