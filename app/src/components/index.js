@@ -17,6 +17,7 @@ export { IconButton } from './IconButton';
 export { IconTile } from './IconTile';
 export { ListRow } from './ListRow';
 export { LoadingState } from './LoadingState';
+export { MarginBadge } from './MarginBadge';
 export { MenuButton } from './MenuButton';
 export { NoResults } from './NoResults';
 export { OptionCard } from './OptionCard';
