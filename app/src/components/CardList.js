@@ -1,6 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
 import { useMemo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { Colors, Radius, Sizes, Spacing } from '../constants/theme';
 import { Divider } from './Divider';
@@ -66,6 +66,19 @@ export function CardList({
     );
   }
 
+  // FlashList cannot centre its empty component. With a header it stays mounted all the same,
+  // so that a search field there keeps its focus.
+  if (entries.length === 0 && !header && !footer) {
+    return (
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={[styles.content, styles.emptyContent]}
+      >
+        {empty}
+      </ScrollView>
+    );
+  }
+
   return (
     <FlashList
       data={entries}
@@ -85,6 +98,7 @@ export function CardList({
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: Spacing.lg, paddingBottom: Sizes.addButton + Spacing.xxl },
+  emptyContent: { flexGrow: 1 },
   header: { gap: Spacing.md, paddingBottom: Spacing.md },
   footer: { gap: Spacing.md, paddingTop: Spacing.md },
   sectionHeader: {

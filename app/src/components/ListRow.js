@@ -32,7 +32,14 @@ export function ListRow({
   children,
   ...touchableProps
 }) {
-  const rowActionProps = useContext(RowActionsContext);
+  const { isSwiped, ...rowActionProps } = useContext(RowActionsContext) ?? {};
+  const isPressable = Boolean(onPress || rowActionProps.onLongPress);
+
+  // Lifting the finger at the end of a swipe is not a press.
+  function handlePress() {
+    if (!isSwiped?.()) onPress?.();
+  }
+
   const content = (
     <>
       {icon ? <IconTile icon={icon} tone={iconTone} /> : leading}
@@ -63,8 +70,13 @@ export function ListRow({
 
   return (
     <View style={[styles.row, style]}>
-      {onPress || rowActionProps ? (
-        <Touchable onPress={onPress} style={styles.main} {...rowActionProps} {...touchableProps}>
+      {isPressable ? (
+        <Touchable
+          onPress={handlePress}
+          style={styles.main}
+          {...rowActionProps}
+          {...touchableProps}
+        >
           {content}
         </Touchable>
       ) : (

@@ -22,6 +22,7 @@ function getOptionKey(option) {
  * @param {any} [props.value] The value of the option to tick.
  * @param {(value: any, option: object) => void} props.onSelect
  * @param {(option: object) => import('react').ReactNode} [props.renderLeading]
+ * @param {(option: object) => import('react').ReactNode} [props.renderControl] A Stepper, for example.
  * @param {{ label: string, onPress: (query: string) => void }} [props.createAction]
  * @param {import('react').ReactNode} [props.header] Shown under the search field.
  */
@@ -30,6 +31,7 @@ export function PickerList({
   value,
   onSelect,
   renderLeading,
+  renderControl,
   createAction,
   header,
   searchLabel,
@@ -50,6 +52,7 @@ export function PickerList({
         title={option.label}
         subtitle={option.description}
         leading={renderLeading?.(option)}
+        control={renderControl?.(option)}
         trailing={isSelected && <Icon name="checkmark-circle" size={22} tone="primary" />}
         aria-selected={isSelected}
         hasChevron={false}

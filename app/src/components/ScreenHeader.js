@@ -37,7 +37,9 @@ export function ScreenHeader({
         />
       )}
       {action && !action.isIconOnly && <TextLink {...action} />}
-      {menuActions?.length > 0 && <MenuButton actions={menuActions} style={styles.edgeButton} />}
+      {menuActions?.length > 0 && (
+        <MenuButton title={title} actions={menuActions} style={styles.edgeButton} />
+      )}
     </>
   );
 

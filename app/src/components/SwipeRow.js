@@ -1,13 +1,11 @@
 import { useEffect, useRef } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { Pressable } from 'react-native-gesture-handler';
+import { StyleSheet } from 'react-native';
 import ReanimatedSwipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 
-import { Colors, Spacing } from '../constants/theme';
+import { Colors } from '../constants/theme';
 import { useDialog } from '../context/DialogContext';
 import { RowActionsContext } from '../context/RowActionsContext';
-import { AppText } from './AppText';
-import { Icon } from './Icon';
+import { SwipeActions } from './SwipeActions';
 
 /**
  * Reveals `actions` when the ListRow inside is swiped left. A long press and the screen reader's
@@ -21,62 +19,43 @@ import { Icon } from './Icon';
 export function SwipeRow({ itemId, actions, title, children }) {
   const { showActions } = useDialog();
   const swipeableRef = useRef(null);
+  const isSwipedRef = useRef(false);
 
   useEffect(() => {
     swipeableRef.current?.reset();
+    isSwipedRef.current = false;
   }, [itemId]);
 
-  const rowActionProps = {
+  const rowActions = {
+    isSwiped: () => isSwipedRef.current,
     onLongPress: () => showActions({ title, actions }),
     accessibilityActions: actions.map(({ label }) => ({ name: label, label })),
     onAccessibilityAction: ({ nativeEvent }) =>
       actions.find(({ label }) => label === nativeEvent.actionName)?.onPress(),
   };
 
-  function renderActions(_progress, _translation, swipeable) {
-    return (
-      <View aria-hidden style={styles.actions}>
-        {actions.map(({ label, icon, onPress, isDestructive }) => (
-          <Pressable
-            key={label}
-            style={[styles.action, isDestructive && styles.destructive]}
-            onPress={() => {
-              swipeable.close();
-              onPress();
-            }}
-          >
-            <Icon name={icon} tone="onPrimary" />
-            <AppText variant="microStrong" tone="onPrimary">
-              {label}
-            </AppText>
-          </Pressable>
-        ))}
-      </View>
-    );
+  function renderActions(progress, _translation, swipeable) {
+    return <SwipeActions actions={actions} progress={progress} onClose={swipeable.close} />;
   }
 
   return (
     <ReanimatedSwipeable
       ref={swipeableRef}
+      onSwipeableOpenStartDrag={() => {
+        isSwipedRef.current = true;
+      }}
+      onSwipeableWillClose={() => {
+        isSwipedRef.current = false;
+      }}
       overshootRight={false}
       renderRightActions={renderActions}
       childrenContainerStyle={styles.row}
     >
-      <RowActionsContext value={rowActionProps}>{children}</RowActionsContext>
+      <RowActionsContext value={rowActions}>{children}</RowActionsContext>
     </ReanimatedSwipeable>
   );
 }
 
 const styles = StyleSheet.create({
   row: { backgroundColor: Colors.card },
-  actions: { flexDirection: 'row' },
-  action: {
-    minWidth: 84,
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: 2,
-    paddingHorizontal: Spacing.md,
-    backgroundColor: Colors.textSecondary,
-  },
-  destructive: { backgroundColor: Colors.error },
 });

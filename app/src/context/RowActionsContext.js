@@ -1,4 +1,4 @@
 import { createContext } from 'react';
 
-/** The Pressable props through which a ListRow offers the actions of the SwipeRow around it. */
+/** From a SwipeRow to its ListRow: `isSwiped()`, and the Pressable props that offer the actions. */
 export const RowActionsContext = createContext(null);
