@@ -1,9 +1,9 @@
 import { createDeviceServices } from '../../src/services/createDeviceServices';
 import { getSocketUrl } from '../../src/services/socket';
+import { browserImageStore } from '../browserImageStore';
 import { BrowserPicker } from './BrowserPicker';
 import { createDocumentServices } from './createDocumentServices';
 import { imagePicker } from './imagePicker';
-import { imageStore } from './imageStore';
 import { tokenStore } from './tokenStore';
 
 /** The device services, with a stand-in for each one that a browser lacks. */
@@ -14,7 +14,7 @@ export function createBrowserServices({ apiUrl, billing }) {
     datePicker: BrowserPicker,
     files,
     imagePicker,
-    imageStore,
+    imageStore: browserImageStore,
     // A browser cannot set headers on a WebSocket.
     openSocket: (token) => new WebSocket(`${getSocketUrl(apiUrl)}?token=${token}`),
     printer,
