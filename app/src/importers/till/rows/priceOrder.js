@@ -1,0 +1,76 @@
+import { roundMoney } from '../../../domain/rounding';
+import { listRoleColumns } from '../mapping/columnRoles';
+import { KNOWN_VAT_RATES, matchesTaxRate } from '../values/taxRates';
+import { createRejection } from './createLineReader';
+import { sumMagnitudes } from './readAdjustments';
+
+function sumField(lines, field) {
+  return lines.reduce((sum, line) => sum + line[field], 0);
+}
+
+/** Splits `amount` in proportion to the lines' amounts, into cents that add up to it. */
+function allocateAmount(amount, lines) {
+  if (amount === 0) return lines.map(() => 0);
+  const totalWeight = sumField(lines, 'amount');
+  let weight = 0;
+  let allocatedAmount = 0;
+  return lines.map((line) => {
+    weight += line.amount;
+    const share =
+      totalWeight > 0 ? roundMoney((amount * weight) / totalWeight) - allocatedAmount : 0;
+    allocatedAmount += share;
+    return share;
+  });
+}
+
+function readOrderValue(orderRows, columnIndexes, decimalMark) {
+  if (columnIndexes[0] === null || columnIndexes.length === 0) return undefined;
+  const values = orderRows.map((row) => sumMagnitudes(row, columnIndexes, decimalMark));
+  return values.includes(null) ? null : (values.find(Boolean) ?? values[0]);
+}
+
+// Tax included in an order may cover shipping or several rates, so only a legal rate is trusted.
+function findIncludedRate(orderAmount, orderTax) {
+  const rates = [0, ...KNOWN_VAT_RATES];
+  return rates.find((rate) => matchesTaxRate(orderAmount - orderTax, orderTax, rate));
+}
+
+/**
+ * Applies discounts and tax to the lines of one order.
+ * @param {import('./createLineReader').Line[]} lines
+ * @param {{ rows: import('..').Row[], hasRejectedLine: boolean }} order
+ * @returns Per line, `{ line, total, tax, vatRate }` in magnitudes, or a rejection.
+ */
+export function priceOrder(lines, order, mapping) {
+  const { columns, decimalMark, isTaxAdded } = mapping;
+  const rejectLines = (reason, index) =>
+    lines.map(({ row }) => createRejection(row, reason, index));
+  const statedDiscount = readOrderValue(order.rows, [columns.orderDiscount], decimalMark);
+  const orderTax = readOrderValue(order.rows, listRoleColumns(mapping, 'orderTax'), decimalMark);
+  if (statedDiscount === null) return rejectLines('invalid_discount', columns.orderDiscount);
+  if (orderTax === null && isTaxAdded) return rejectLines('invalid_tax', columns.orderTax);
+
+  const lineDiscount = sumField(lines, 'discount');
+  const overlap = mapping.isLineDiscountInOrderDiscount ? lineDiscount : 0;
+  const orderDiscount = Math.max(0, (statedDiscount ?? 0) - overlap);
+  const addedOrderTax = isTaxAdded ? (orderTax ?? 0) : 0;
+  if (order.hasRejectedLine && orderDiscount + addedOrderTax > 0) {
+    return rejectLines('incomplete_order', columns.orderId);
+  }
+  const orderAmount = sumField(lines, 'amount') - lineDiscount - orderDiscount;
+  if (orderAmount < -0.01) return rejectLines('invalid_discount', columns.orderDiscount);
+
+  const discountShares = allocateAmount(orderDiscount, lines);
+  const taxShares = allocateAmount(addedOrderTax, lines);
+  const includedRate =
+    !isTaxAdded && typeof orderTax === 'number'
+      ? findIncludedRate(orderAmount, orderTax)
+      : undefined;
+  return lines.map((line, index) => {
+    const amount = Math.max(0, line.amount - line.discount - discountShares[index]);
+    const vatRate = line.vatRate ?? includedRate;
+    if (!isTaxAdded) return { line, total: amount, tax: line.tax, vatRate };
+    const tax = line.tax ?? (orderTax === undefined ? undefined : taxShares[index]);
+    return { line, total: amount + (tax ?? (amount * (vatRate ?? 0)) / 100), tax, vatRate };
+  });
+}
