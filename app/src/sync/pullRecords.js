@@ -6,6 +6,7 @@ import {
   updateSyncState,
 } from '../db/syncRepository';
 import { detectRestore, getLatestTimestamp, requestAndCorrectClock } from './serverReply';
+import { waitForAll } from './waitForAll';
 
 /**
  * The version skipped for a pending record is not lost: its push either beats that version or
@@ -22,25 +23,35 @@ async function savePage(db, page) {
   });
 }
 
+async function applyPage({ store, onProgress }, page) {
+  const outcome = await store.write(async (db) => {
+    if (await detectRestore(db, page.generationId)) return 'restored';
+    await savePage(db, page);
+    return 'completed';
+  });
+  await onProgress(page.records.length);
+  return outcome;
+}
+
 /**
- * Saves every page after the cursor, each in one transaction with its cursor.
+ * Saves every page after the cursor, each in one transaction with its cursor, while the next page
+ * downloads.
  * @param {import('./syncRecords').SyncContext} context
  * @returns {Promise<import('./syncRecords').SyncOutcome>}
  */
-export async function pullRecords({ store, apiClient, signal, onProgress }) {
+export async function pullRecords(context) {
+  const { store, apiClient, signal } = context;
   const fetchPage = (since) =>
     requestAndCorrectClock(store.clock, () => apiClient.pullRecords(since, signal));
 
-  let page = { version: (await store.read(getSyncState)).cursor, hasMore: true };
-  while (page.hasMore) {
-    page = await fetchPage(page.version);
-    const isRestored = await store.write(async (db) => {
-      if (await detectRestore(db, page.generationId)) return true;
-      await savePage(db, page);
-      return false;
-    });
-    if (isRestored) return 'restored';
-    await onProgress(page.records.length);
+  let page = await fetchPage((await store.read(getSyncState)).cursor);
+  while (page) {
+    const [nextPage, outcome] = await waitForAll([
+      page.hasMore ? fetchPage(page.version) : null,
+      applyPage(context, page),
+    ]);
+    if (outcome !== 'completed') return outcome;
+    page = nextPage;
   }
   return 'completed';
 }

@@ -1,6 +1,6 @@
 import { saveRecords } from '../../src/db/recordStore/saveRecords';
 import { importStarterItems } from '../../src/db/starterCatalogueRepository';
-import { MAX_BATCH_LENGTH } from '../../src/sync/splitIntoBatches';
+import { MAX_BATCH_LENGTH } from '../../src/sync/createBatchReader';
 import { listAllRecords, readRent, saveRent, saveStockMoves } from './records';
 import {
   SECOND_MS,
@@ -141,6 +141,17 @@ describe('batches', () => {
     const batchLengths = listBatches(requests).map((batch) => JSON.stringify(batch).length);
     expect(Math.max(...batchLengths)).toBeLessThan(MAX_BATCH_LENGTH * 1.01);
     expect(shop.listServerRecords()).toHaveLength(1000);
+  });
+
+  test('shrink until a proxy with a lower size limit lets them through', async () => {
+    const device = await shop.startDevice();
+    device.interceptRequest = ({ data }, send) =>
+      data?.records.length > 30 ? Promise.reject({ response: { status: 413, data: '' } }) : send();
+
+    await saveStockMoves(device, 100);
+    await advanceTime();
+
+    expect(shop.listServerRecords()).toHaveLength(100);
   });
 
   test('that were acknowledged are not sent again after a later one fails', async () => {
