@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { unavailableBilling } from '../src/services/unavailableBilling';
 import { createFakeImageStore } from './fakeImageStore';
+import { createFakeTextReader } from './fakeTextReader';
 import { createFakeDatabases } from './fakes/createFakeDatabases';
 import { createFakeDatePicker } from './fakes/createFakeDatePicker';
 import { createFakeDocumentServices } from './fakes/createFakeDocumentServices';
@@ -31,6 +32,7 @@ export function createTestServices({ server, clock, language = 'en' }) {
     printer,
     sharing,
     systemSettings: { open: jest.fn() },
+    textReader: createFakeTextReader(),
     tokenStore: createFakeTokenStore(),
 
     setOnline(isOnline) {

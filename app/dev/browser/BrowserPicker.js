@@ -1,7 +1,7 @@
 import { format, parse } from 'date-fns';
 import { useRef } from 'react';
 import { Spacing } from '../../src/constants/theme';
-import { PickerSheet } from '../../src/services/datePicker/PickerSheet';
+import { DatePickerSheet } from '../../src/services/datePicker/DatePickerSheet';
 
 const INPUT_FORMATS = { date: 'yyyy-MM-dd', time: 'HH:mm' };
 
@@ -15,7 +15,7 @@ export function BrowserPicker({ mode, value, minimumDate, maximumDate, onChange,
   }
 
   return (
-    <PickerSheet onConfirm={handleConfirm} onDismiss={onDismiss}>
+    <DatePickerSheet onConfirm={handleConfirm} onDismiss={onDismiss}>
       <input
         ref={inputRef}
         required
@@ -26,6 +26,6 @@ export function BrowserPicker({ mode, value, minimumDate, maximumDate, onChange,
         max={formatDate(maximumDate)}
         style={{ fontSize: 20, padding: Spacing.md, margin: Spacing.lg }}
       />
-    </PickerSheet>
+    </DatePickerSheet>
   );
 }

@@ -1,6 +1,7 @@
 import { createDeviceServices } from '../../src/services/createDeviceServices';
 import { getSocketUrl } from '../../src/services/socket';
 import { browserImageStore } from '../browserImageStore';
+import { textReader } from '../ocr/textReader';
 import { BrowserPicker } from './BrowserPicker';
 import { createDocumentServices } from './createDocumentServices';
 import { imagePicker } from './imagePicker';
@@ -20,6 +21,7 @@ export function createBrowserServices({ apiUrl, billing }) {
     printer,
     sharing,
     systemSettings: { open: async () => window.alert('A phone opens its settings here.') },
+    textReader,
     tokenStore,
   };
 }

@@ -4,14 +4,14 @@ import { openDemoShop, TEST_LOGIN } from '../demoAccount';
 import { PanelButton } from './PanelButton';
 import { PanelSection } from './PanelSection';
 
-export function DemoSection({ sessionManager, onClose }) {
+export function DemoSection({ services, sessionManager, onClose }) {
   const [isOpening, setIsOpening] = useState(false);
   const [error, setError] = useState(null);
 
   async function handlePress() {
     setIsOpening(true);
     try {
-      await openDemoShop(sessionManager);
+      await openDemoShop({ services, sessionManager });
       onClose();
     } catch (openError) {
       setError(openError);

@@ -13,6 +13,7 @@ import { locale } from './locale';
 import { printer } from './printer';
 import { sharing } from './sharing';
 import { openSocket } from './socket';
+import { textReader } from './textReader';
 import { tokenStore } from './tokenStore';
 
 /** Everything that the app needs from a phone and from the network. */
@@ -35,6 +36,7 @@ export function createDeviceServices({ apiUrl, billing }) {
     printer,
     sharing,
     systemSettings: { open: () => Linking.openSettings() },
+    textReader,
     tokenStore,
   };
 }

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { EmptyPicture } from '../../artwork/EmptyPicture';
@@ -9,22 +10,34 @@ import { useSyncEngine, useSyncStatus } from '../../context/SyncContext';
 
 const PICTURES_BY_FAILED_STATE = { offline: 'offline', error: 'error', updateRequired: 'error' };
 
+/** Returns the last failed state until records arrive, so that a retry does not flash the screen. */
+function useFailedState({ state, downloadedCount }) {
+  const [failure, setFailure] = useState(null);
+  const isNewFailure = failure?.state !== state || failure.downloadedCount !== downloadedCount;
+  if (state in PICTURES_BY_FAILED_STATE && isNewFailure) setFailure({ state, downloadedCount });
+  return failure?.downloadedCount === downloadedCount ? failure.state : null;
+}
+
 export function FirstDownloadScreen() {
   const { t } = useTranslation('auth');
   const { signOut } = useAuth();
   const syncEngine = useSyncEngine();
   const { state, downloadedCount } = useSyncStatus();
-  const failurePicture = PICTURES_BY_FAILED_STATE[state];
+  const failedState = useFailedState({ state, downloadedCount });
   const signOutAction = { label: t('firstDownload.signOut'), onPress: signOut };
 
-  if (failurePicture) {
+  if (failedState) {
     return (
       <Screen>
         <EmptyState
-          picture={<EmptyPicture name={failurePicture} />}
-          title={t(`firstDownload.${state}.title`)}
-          message={t(`firstDownload.${state}.message`)}
-          action={{ label: t('actions.retry'), onPress: syncEngine.syncNow }}
+          picture={<EmptyPicture name={PICTURES_BY_FAILED_STATE[failedState]} />}
+          title={t(`firstDownload.${failedState}.title`)}
+          message={t(`firstDownload.${failedState}.message`)}
+          action={{
+            label: t('actions.retry'),
+            isLoading: state === 'syncing',
+            onPress: syncEngine.syncNow,
+          }}
           secondaryAction={signOutAction}
         />
       </Screen>

@@ -59,9 +59,10 @@ describe('signing in', () => {
   });
 
   test('says why after the server ends the session', async () => {
-    const { server } = await renderApp();
+    const { server, services } = await renderApp();
+    server.revokeSessions(email);
 
-    await runAndSettle(() => server.revokeSessions(email));
+    await runAndSettle(services.lifecycle.emitForeground);
 
     expect(await screen.findByText(/Your session has ended/)).toBeVisible();
     expect(screen.getByLabelText('E-mail')).toHaveDisplayValue(email);

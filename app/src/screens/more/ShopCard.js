@@ -20,7 +20,7 @@ export function ShopCard({ onAccountPress, onSyncPress }) {
           <DaisyMark size={44} petalColor={Colors.onPrimary} />
         </View>
         <View style={styles.texts}>
-          <AppText variant="figureSmall" numberOfLines={2}>
+          <AppText variant="heading" numberOfLines={2}>
             {contactDetails && (contactDetails.shopName || t('unnamedShop'))}
           </AppText>
           <AppText variant="bodySmall" tone="muted" numberOfLines={1}>

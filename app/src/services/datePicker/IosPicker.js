@@ -2,7 +2,7 @@ import DateTimePicker from '@react-native-community/datetimepicker';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Colors } from '../../constants/theme';
-import { PickerSheet } from './PickerSheet';
+import { DatePickerSheet } from './DatePickerSheet';
 
 /** The iOS picker is a plain view that reports every movement, so Done confirms the selection. */
 export function IosPicker({ mode, value, minimumDate, maximumDate, onChange, onDismiss }) {
@@ -10,7 +10,7 @@ export function IosPicker({ mode, value, minimumDate, maximumDate, onChange, onD
   const [selectedDate, setSelectedDate] = useState(value);
 
   return (
-    <PickerSheet onConfirm={() => onChange(selectedDate)} onDismiss={onDismiss}>
+    <DatePickerSheet onConfirm={() => onChange(selectedDate)} onDismiss={onDismiss}>
       <DateTimePicker
         testID="ios-picker"
         mode={mode}
@@ -23,6 +23,6 @@ export function IosPicker({ mode, value, minimumDate, maximumDate, onChange, onD
         accentColor={Colors.primary}
         onValueChange={(_event, date) => setSelectedDate(date)}
       />
-    </PickerSheet>
+    </DatePickerSheet>
   );
 }

@@ -7,7 +7,7 @@ function getActionStyle({ pressed }) {
   return [styles.action, pressed && styles.pressed];
 }
 
-export function PickerSheet({ onConfirm, onDismiss, children }) {
+export function DatePickerSheet({ onConfirm, onDismiss, children }) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
 
