@@ -514,13 +514,18 @@ components:
         reason: { type: string }
 
     PushResponse:
-      description: '`results` follow the order of the request.'
+      description: >
+        `results` follow the order of the request. `previousVersion` and `version` are the account's
+        latest version before and after this push. A client whose pull cursor equals `previousVersion`
+        may move it to `version`, since every version between them belongs to this push.
       type: object
       additionalProperties: false
-      required: [serverTime, generationId, results]
+      required: [serverTime, generationId, previousVersion, version, results]
       properties:
         serverTime: { type: integer, format: int64 }
         generationId: { type: string, format: uuid }
+        previousVersion: { type: integer, format: int64 }
+        version: { type: integer, format: int64 }
         results: { type: array, maxItems: 2000, items: { $ref: '#/components/schemas/PushResult' } }
 
     PullResponse:

@@ -1,0 +1,63 @@
+package mail
+
+import (
+	"context"
+	"errors"
+	"fmt"
+	"time"
+
+	"gorm.io/gorm"
+	"gorm.io/gorm/clause"
+)
+
+const (
+	firstRetryDelay   = 15 * time.Second
+	maxRetryDoublings = 7
+)
+
+// ErrRefused marks a failure that a retry cannot repair.
+var ErrRefused = errors.New("relay refused the message")
+
+// Sender delivers one message. Its errors are logged, so they must not quote the message.
+type Sender interface {
+	Send(ctx context.Context, message Message) error
+}
+
+// DeliverDue sends the messages that are due, oldest first. Replicas can run it concurrently.
+// A message is sent again if the server stops between sending it and committing.
+func (o *Outbox) DeliverDue(ctx context.Context) error {
+	for ctx.Err() == nil {
+		// A delivery in progress finishes during shutdown, so that it is not repeated.
+		err := o.DB.WithContext(context.WithoutCancel(ctx)).Transaction(o.deliverNext)
+		if errors.Is(err, gorm.ErrRecordNotFound) {
+			return nil
+		}
+		if err != nil {
+			return fmt.Errorf("deliver mail: %w", err)
+		}
+	}
+	return nil
+}
+
+func (o *Outbox) deliverNext(tx *gorm.DB) error {
+	var row outboxMessage
+	claim := clause.Locking{Strength: clause.LockingStrengthUpdate, Options: clause.LockingOptionsSkipLocked}
+	if err := tx.Clauses(claim).Order("next_attempt_at").Take(&row, "next_attempt_at <= ?", o.Now()).Error; err != nil {
+		return err
+	}
+	if !row.ExpiresAt.After(o.Now()) {
+		o.Logger.Error("mail expired before delivery", "messageId", row.ID, "attemptCount", row.AttemptCount)
+		return tx.Delete(&row).Error
+	}
+	err := o.Sender.Send(tx.Statement.Context, row.Message)
+	if err == nil {
+		return tx.Delete(&row).Error
+	}
+	if errors.Is(err, ErrRefused) {
+		o.Logger.Error("mail refused", "messageId", row.ID, "error", err)
+		return tx.Delete(&row).Error
+	}
+	retryDelay := firstRetryDelay << min(row.AttemptCount, maxRetryDoublings)
+	o.Logger.Warn("mail delivery failed", "messageId", row.ID, "retryDelay", retryDelay.String(), "error", err)
+	return tx.Model(&row).Updates(outboxMessage{AttemptCount: row.AttemptCount + 1, NextAttemptAt: o.Now().Add(retryDelay)}).Error
+}
