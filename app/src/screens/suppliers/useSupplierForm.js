@@ -1,0 +1,37 @@
+import { useForm } from 'react-hook-form';
+
+import { saveSupplier } from '../../db/supplierRepository';
+import { useErrorMessage } from '../../hooks/useErrorMessage';
+import { useStoreMutation } from '../../hooks/useStoreMutation';
+import { useToast } from '../../hooks/useToast';
+
+/**
+ * `useForm` for a supplier, with `submitForm(onSaved)`. With an `id`, only changed fields are saved.
+ * @param {{id?: string, name?: string, contact?: string | null, email?: string | null}} supplier
+ */
+export function useSupplierForm({ id, name = '', contact, email }) {
+  const toast = useToast();
+  const getErrorMessage = useErrorMessage('suppliers');
+  const form = useForm({ defaultValues: { name, contact: contact ?? '', email: email ?? '' } });
+  const { defaultValues } = form.formState;
+  const mutation = useStoreMutation(saveSupplier);
+
+  function getChanges(values) {
+    const entries = Object.entries(values)
+      .filter(([field, text]) => !id || text !== defaultValues[field])
+      .map(([field, text]) => [field, text.trim() || null]);
+    return { id, ...Object.fromEntries(entries) };
+  }
+
+  function submitForm(onSaved) {
+    return form.handleSubmit(async (values) => {
+      try {
+        onSaved(await mutation.mutateAsync(getChanges(values)));
+      } catch (error) {
+        toast.error(getErrorMessage(error));
+      }
+    })();
+  }
+
+  return { ...form, submitForm };
+}
