@@ -37,6 +37,8 @@ export const test = baseTest.extend({
       const page = await context.newPage();
       page.on('pageerror', (error) => pageErrors.push(error.stack || error.message));
       await page.goto(buildPreviewUrl({ demo, query }));
+      // Without `demo` in the address, a reload keeps the account instead of creating another.
+      await page.evaluate((url) => history.replaceState(null, '', url), buildPreviewUrl({ query }));
       return page;
     });
     await Promise.all(contexts.map((context) => context.close()));
