@@ -27,11 +27,14 @@ export function findViolation(reference, value) {
   return validate(value) ? null : ajv.errorsText(validate.errors);
 }
 
+export function getRecordSchemaName(type) {
+  return type[0].toUpperCase() + type.slice(1);
+}
+
 export function findRecordViolation(record) {
   const envelopeViolation = findViolation('#/components/schemas/Record', record);
   if (envelopeViolation) return envelopeViolation;
-  const schemaName = record.type[0].toUpperCase() + record.type.slice(1);
-  return findViolation(`#/components/schemas/${schemaName}`, record.data);
+  return findViolation(`#/components/schemas/${getRecordSchemaName(record.type)}`, record.data);
 }
 
 /** Returns the OpenAPI operation that serves a request, or undefined. */
