@@ -17,6 +17,7 @@
  *   with the column of that role.
  * @property {boolean} isTaxAdded Whether the mapped total or unit price excludes tax.
  * @property {boolean} isLineDiscountInOrderDiscount
+ * @property {string} proposalKey Tells whether the user changed `columns` or `isTaxAdded`.
  * @property {'dayFirst' | 'monthFirst' | 'yearFirst'} dateOrder
  * @property {'.' | ','} decimalMark
  * @property {Array<'dateOrder' | 'decimalMark' | 'isTaxAdded' | 'priceBasis' | 'columns'>}

@@ -39,6 +39,7 @@ function getMoneyKind(column, country) {
   if (hasTag(column, 'shipping')) {
     return column.valueType === 'number' && !hasTag(column, 'discount') ? 'shipping' : null;
   }
+  if (hasTag(column, 'fee')) return null;
   if (hasTag(column, 'discount')) {
     if (hasTag(column, 'tax', 'label', 'type')) return null;
     if (hasTag(column, 'price')) return 'amount';

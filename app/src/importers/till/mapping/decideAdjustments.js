@@ -37,7 +37,10 @@ export function isLineDiscountPending(lines, amounts, formulas, discountColumn) 
 }
 
 function compareWithOtherAmounts(lines, { base, others }, { getTax, getDiscount }) {
-  const taxedLines = lines.filter((line) => getTax(line, 1) > 0);
+  // A gap that equals both the tax and the discount shows nothing.
+  const taxedLines = lines.filter(
+    (line) => getTax(line, 1) > 0 && getTax(line, 1) !== getDiscount(line, 1),
+  );
   const differsByTax = (source, target) =>
     isDerived(taxedLines, source, target, getTax) ||
     isDerived(taxedLines, source, target, (line, amount) => {

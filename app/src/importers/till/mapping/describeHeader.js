@@ -16,7 +16,7 @@ const PHRASES = Object.entries({
   beforeDiscount: `${WITHOUT} ${ARTICLES}${DISCOUNT}`,
   afterDiscount: `${WITH} ${ARTICLES}${DISCOUNT}|discounted|rabattiert[a-z]*|scontato`,
   excludesTax: `${WITHOUT} ${ARTICLES}${TAX}|${TAX} (?:no )?e[xs][ck]l[a-z]*|${TAX} no incl[a-z]*|ht|htva|ex[ck]l|untaxed|pretax|imponibile|imponible`,
-  includesTax: `${WITH} ${ARTICLES}${TAX}(?: fee)?|${TAX} (?:in[ck]l?[a-z]*|compris[a-z]*)|ttc|tvac|in[ck]l|ivato`,
+  includesTax: `${WITH} ${ARTICLES}${TAX}(?: fee)?|${TAX} (?:in[ck]l?[a-z]*|compris[a-z]*)|ttc|tvac|in[ck]l|ivato|a payer|zu zahlen|te betalen`,
   afterRefund: 'minus refund',
 }).map(([tag, source]) => ({ tag, pattern: new RegExp(`\\b(?:${source})\\b`) }));
 
@@ -32,7 +32,7 @@ function normalizeLabel(label) {
     .replace(/([a-z])([A-Z])/g, '$1 $2');
   return normalizeText(separatedText)
     .replace(/\bw\/o\b/g, 'without')
-    .replace(/\(- ?refund\)/g, 'minus refund')
+    .replace(/\(- ?[a-z]+\)/g, 'minus refund')
     .replace(/\b([a-z])\.(?=[a-z])/g, '$1')
     .replace(/#|\bn ?[°º]/g, ' no ')
     .replace(/\d+(?:[.,]\d+)? ?%?/g, ' 0 ')

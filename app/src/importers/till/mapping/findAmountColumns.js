@@ -1,7 +1,7 @@
 import { filterByKind } from './classifyMoneyColumns';
 import { createLineFormulas } from './createLineFormulas';
 import { decideTaxAdded, isDiscountDeducted, isLineDiscountPending } from './decideAdjustments';
-import { findBaseAmount, findBestAmount } from './findBaseAmount';
+import { findBaseAmount, scoreAmountHeader } from './findBaseAmount';
 import { findTaxColumns, resolveTaxKinds } from './findTaxColumns';
 import { findBestColumn, weighTags } from './profileColumns';
 import { reconcileOrders } from './reconcileOrders';
@@ -51,7 +51,7 @@ export function findAmountColumns(orders, moneyColumns, country) {
 
   const orderTaxes = formulas.hasTax ? [] : findTaxColumns(orderColumns);
   const orderDiscount = findColumnOfKind(orderColumns, 'discount');
-  const orderTotal = findBestAmount(filterByKind(orderColumns, 'amount'));
+  const orderTotal = findBestColumn(filterByKind(orderColumns, 'amount'), scoreAmountHeader);
   const shippings = filterByKind(lineColumns, 'shipping');
   const columns = { taxes: orderTaxes, discount: orderDiscount, total: orderTotal, shippings };
   const calculation =
@@ -80,6 +80,6 @@ export function findAmountColumns(orders, moneyColumns, country) {
     additionalTaxes: [...taxes.slice(1), ...orderTaxes.slice(1)],
     taxAdded,
     isLineDiscountInOrderDiscount: discountMode === 'orderIncludesLines',
-    isPriceBasisAmbiguous: Boolean(base.isBasisAmbiguous),
+    isPriceBasisAmbiguous: Boolean(base.isBasisAmbiguous) && !calculation,
   };
 }

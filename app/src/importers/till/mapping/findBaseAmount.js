@@ -1,7 +1,8 @@
 // Chooses, among a line's amounts, the one closest to what the customer paid.
 import { filterByKind } from './classifyMoneyColumns';
+import { decideBasis } from './decideBasis';
 import { findBestColumn, hasTag, weighTags } from './profileColumns';
-import { getValue, holdsForMost, isClose } from './sampleLines';
+import { getValue, hasValue, holdsForMost, isClose } from './sampleLines';
 
 // "Net" outweighs "gross" because most tills mean "after discounts". Where they mean "before tax",
 // the values say so.
@@ -17,10 +18,11 @@ const WEIGHTS = {
   excludesTax: -2,
   beforeDiscount: -5,
 };
+const DERIVED_AMOUNT_WEIGHT = 2;
 const MAX_TAX_FACTOR = 1.28;
 
-export function findBestAmount(columns) {
-  return findBestColumn(columns, (column) => weighTags(column, WEIGHTS) + column.fillRatio);
+export function scoreAmountHeader(column) {
+  return weighTags(column, WEIGHTS) + column.fillRatio;
 }
 
 /** Returns the amount of the whole line according to `amount`, `{ column, isUnitPrice }`. */
@@ -32,7 +34,12 @@ export function getLineAmount(line, { column, isUnitPrice }) {
 export function isDerived(lines, source, target, getChange) {
   const getLineChange = (line) => getChange(line, getLineAmount(line, source));
   return holdsForMost(
-    lines.filter((line) => getValue(line, source.column) > 0 && getLineChange(line) !== 0),
+    lines.filter(
+      (line) =>
+        getValue(line, source.column) > 0 &&
+        hasValue(line, target.column) &&
+        getLineChange(line) !== 0,
+    ),
     (line) =>
       isClose(
         getLineAmount(line, source) + getLineChange(line),
@@ -40,46 +47,6 @@ export function isDerived(lines, source, target, getChange) {
         source.isUnitPrice || target.isUnitPrice ? 2 + line.qty : 2,
       ),
   );
-}
-
-// Compares the lines of one product: a unit price stays, and a total follows the quantity.
-function compareAcrossQuantities(lines, column) {
-  const firstLineByName = new Map();
-  let balance = 0;
-  for (const line of lines.filter((candidate) => getValue(candidate, column) > 0)) {
-    const firstLine = firstLineByName.get(line.name) ?? line;
-    firstLineByName.set(line.name, firstLine);
-    if (firstLine.qty === line.qty) continue;
-    const [firstValue, value] = [getValue(firstLine, column), getValue(line, column)];
-    if (isClose(firstValue, value)) balance += 1;
-    else if (isClose(firstValue / firstLine.qty, value / line.qty)) balance -= 1;
-  }
-  return balance;
-}
-
-function decideBasis(lines, column, { columns, getTax, hasTaxAmount, fitsTax }) {
-  const bulkLines = lines.filter((line) => line.qty !== 1 && getValue(line, column) > 0);
-  const others = columns.filter((other) => other !== column);
-  const isMultiple = (price, total) =>
-    holdsForMost(bulkLines, (line) =>
-      isClose(getValue(line, price) * line.qty, getValue(line, total), 1 + line.qty),
-    );
-  if (hasTag(column, 'unit') || others.some((other) => isMultiple(column, other))) return 'unit';
-  if (!hasTag(column, 'price') || hasTag(column, 'total')) return 'line';
-  if (others.some((other) => isMultiple(other, column))) return 'line';
-
-  const taxedLines = hasTaxAmount ? bulkLines.filter((line) => getTax(line, 0) > 0) : [];
-  const isTaxGap = (other) =>
-    holdsForMost(taxedLines, (line) =>
-      isClose(Math.abs(getValue(line, column) - getValue(line, other)), getTax(line, 0)),
-    );
-  if (others.some(isTaxGap)) return 'line';
-  const balance = compareAcrossQuantities(lines, column);
-  if (balance !== 0) return balance > 0 ? 'unit' : 'line';
-  if (holdsForMost(taxedLines, (line) => fitsTax(line, getValue(line, column) * line.qty)))
-    return 'unit';
-  if (holdsForMost(taxedLines, (line) => fitsTax(line, getValue(line, column)))) return 'line';
-  return bulkLines.length > 0 ? 'unknown' : 'unit';
 }
 
 function isSuperseded(lines, source, target, { getTax, getDiscount, hasTax }) {
@@ -102,6 +69,22 @@ function isSuperseded(lines, source, target, { getTax, getDiscount, hasTax }) {
         return factor > 1 && factor < MAX_TAX_FACTOR;
       },
     )
+  );
+}
+
+// The amount that no other is derived from, preferably one that is itself derived.
+function findFinalAmount(lines, amounts, formulas) {
+  const steps = amounts
+    .flatMap((source) => amounts.map((target) => ({ source, target })))
+    .filter(
+      ({ source, target }) => source !== target && isSuperseded(lines, source, target, formulas),
+    );
+  const finalAmounts = amounts.filter((amount) => !steps.some(({ source }) => source === amount));
+  return findBestColumn(
+    finalAmounts.length > 0 ? finalAmounts : amounts,
+    (amount) =>
+      scoreAmountHeader(amount.column) +
+      (steps.some(({ target }) => target === amount) ? DERIVED_AMOUNT_WEIGHT : 0),
   );
 }
 
@@ -136,17 +119,6 @@ export function findBaseAmount(lines, lineColumns, formulas) {
     ({ column }) => formulas.hasTax || !hasTag(column, 'excludesTax'),
   );
   const candidates = hasUsableTotal ? totals : amounts;
-  const finalAmounts = candidates.filter(
-    (source) =>
-      !candidates.some(
-        (target) => target !== source && isSuperseded(lines, source, target, formulas),
-      ),
-  );
-  const best = findBestAmount(
-    (finalAmounts.length > 0 ? finalAmounts : candidates).map(({ column }) => column),
-  );
-  return {
-    base: amounts.find(({ column }) => column === best),
-    others: amounts.filter(({ column }) => column !== best),
-  };
+  const base = findFinalAmount(lines, candidates, formulas);
+  return { base, others: amounts.filter((amount) => amount !== base) };
 }

@@ -9,6 +9,11 @@ function isCode(cell) {
   return /^\S*\d\S*$/.test(cell);
 }
 
+// Shopify's order number is the column "Name", with values such as #1001 or FL1001.
+function isOrderName(cell) {
+  return /^\S*\d{4}\S*$/.test(cell);
+}
+
 function findDateColumn(columns) {
   const candidates = columns.filter((column) => {
     if (hasTag(column, 'cancellation', 'refund')) return false;
@@ -45,6 +50,7 @@ function findNameColumn(columns) {
     return (
       hasTag(column, 'label', 'details') &&
       column.valueType !== 'number' &&
+      !column.cells.every(isOrderName) &&
       column.unknownWordCount === 0 &&
       (!hasTag(column, 'order') || hasTag(column, 'line'))
     );
@@ -83,8 +89,10 @@ function findOrderIdColumn(columns) {
     ) {
       return false;
     }
-    // Shopify's order number is the column "Name", with values such as #1001.
-    return hasTag(column, 'order', 'transaction') || /^#\S+$/.test(column.cells[0]);
+    return (
+      hasTag(column, 'order', 'transaction') ||
+      (hasTag(column, 'label') && column.cells.every(isOrderName))
+    );
   });
   return findBestColumn(
     candidates,

@@ -14,7 +14,7 @@ export const WORDS_BY_TAG = {
   time: 'time heure horaire *zeit tijd tijdstip hora ora orario',
   item: `item items lineitem* article articles art artikel* product products productnaam
     productomschrijving produit produits produkt* producto* articulo* articolo articoli prodott*
-    ware goods prestation fleur fleurs bouquet composition flower flowers menu`,
+    element elements ware goods prestation fleur fleurs bouquet composition flower flowers menu`,
   label: `name nom naam nombre nome title titre titel description desc descr designation libelle
     intitule *bezeichnung *beschreibung *omschrijving beschrijving descripcion concepto descrizione
     denominazione artikelname produktname artikelnaam productnaam label wording`,
@@ -58,8 +58,9 @@ export const WORDS_BY_TAG = {
     betaald betaling* pagado pago pagato pagamento`,
   cost: `cost costs cogs cout couts achat pa *kosten ek einkauf* inkoop* kostprijs coste costo
     purchase wholesale supply`,
+  fee: 'fee fees frais gebuhr*',
   unrelated: `profit margin marge margen margine *gewinn* *ertrag *winst beneficio tip tips gratuity
-    pourboire* trinkgeld fooi propina fee fees frais gebuhr* commission balance outstanding due
+    pourboire* trinkgeld fooi propina  commission balance outstanding due
     change rendu loyalty points fidelite compare original stock inventory *bestand weight poids
     gewicht customer client* kunde* klant* buyer recipient billing facturation employee staff
     cashier server user vendeur vendeuse caissier employe mitarbeiter* kassierer* verkaufer*
@@ -70,5 +71,5 @@ export const WORDS_BY_TAG = {
     method mode moyen reason motif card carte cash especes deposit duties average avg moyenne
     cumul* running exempt taxable updated modified birth fulfil* year annee month mois week semaine`,
   filler: `of the at in per by on and s de du des d l la le les en par a au et der die das am pro van
-    del el di dell della is est eur usd gbp chf cad aud euro euros selling business local`,
+    del el di dell della is est eur usd gbp chf cad aud euro euros selling collected business local`,
 };

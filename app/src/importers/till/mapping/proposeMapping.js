@@ -6,8 +6,8 @@ import { findLineColumns } from './findLineColumns';
 import { inferUnlabelledColumns } from './inferUnlabelledColumns';
 import { profileColumns } from './profileColumns';
 import { sampleOrders } from './sampleLines';
+import { selectSampleRows } from './selectSampleRows';
 
-const SAMPLE_ROW_COUNT = 1000;
 const AMOUNT_ROLES = ['total', 'unitPrice', 'tax', 'discount', 'orderDiscount', 'orderTax'];
 
 function getIndexes(columns) {
@@ -22,8 +22,12 @@ function listTrueKeys(flags) {
   return Object.keys(flags).filter((key) => flags[key]);
 }
 
+function getProposalKey({ columns, isTaxAdded }) {
+  return [...COLUMN_ROLES.map((role) => columns[role]), isTaxAdded].join();
+}
+
 function proposeColumns(table, country) {
-  const sample = { ...table, rows: table.rows.slice(0, SAMPLE_ROW_COUNT) };
+  const sample = { ...table, rows: selectSampleRows(table) };
   const columns = profileColumns(sample);
   const { statuses, ...labelled } = findLineColumns(columns);
   const moneyColumns = classifyMoneyColumns(
@@ -93,9 +97,17 @@ function decideFormats({ rows }, mapping, country) {
  * @returns {import('..').Mapping}
  */
 export function proposeMapping(table, { country, rememberedMapping }) {
-  const mapping = rememberedMapping
-    ? { ...rememberedMapping, ambiguities: [] }
-    : proposeColumns(table, country);
+  if (rememberedMapping && rememberedMapping.proposalKey !== getProposalKey(rememberedMapping)) {
+    return decideFormats(table, { ...rememberedMapping, ambiguities: [] }, country);
+  }
+
+  // An unedited proposal is made again: the earlier file may have had no discount or tax to go by.
+  const proposal = proposeColumns(table, country);
+  const mapping = { ...proposal, proposalKey: getProposalKey(proposal) };
+  if (rememberedMapping) {
+    mapping.dateOrder = rememberedMapping.dateOrder;
+    mapping.decimalMark = rememberedMapping.decimalMark;
+  }
   return decideFormats(table, mapping, country);
 }
 

@@ -128,3 +128,34 @@ describe('a remembered mapping', () => {
     expect(mapping.dateOrder).toBe('dayFirst');
   });
 });
+
+describe('an item cost that already reflects the discount of its order', () => {
+  const header = 'Order,Date,Cart Discount,Order Total,Item,Qty,Item Cost';
+  const discountedSale = '0,2026-10-03,2,18,Rose,1,18';
+  const buildPlainSales = (count) =>
+    Array.from({ length: count }, (_, index) => `${index + 1},2026-10-03,0,20,Rose,1,20`);
+
+  test('is recognized when the first discount comes late in the file', async () => {
+    const table = await readLines(header, ...buildPlainSales(2000), discountedSale);
+
+    const { rows } = parseRows(table, proposeMapping(table, { country: 'GB' }));
+
+    expect(rows.at(-1).totalTTC).toBe(18);
+  });
+
+  test('is recognized after a file with no discount was remembered', async () => {
+    const earlierTable = await readLines(header, ...buildPlainSales(2));
+    const rememberedMapping = proposeMapping(earlierTable, { country: 'GB' });
+    const table = await readLines(header, discountedSale);
+
+    const { rows } = parseRows(table, proposeMapping(table, { country: 'GB', rememberedMapping }));
+
+    expect(rows[0].totalTTC).toBe(18);
+  });
+});
+
+test('takes no order number for the product', async () => {
+  const table = await readLines('Name,Created at,Lineitem price', '#1001,2026-10-03,4.00');
+
+  expect(listMissingRoles(proposeMapping(table, { country: 'GB' }))).toEqual(['name']);
+});

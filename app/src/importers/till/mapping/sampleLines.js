@@ -33,6 +33,10 @@ export function sampleOrders(table, mapping, moneyColumns) {
     .filter((lines) => lines.length > 0);
 }
 
+export function hasValue(line, column) {
+  return line.values[column.index] !== null;
+}
+
 /** Returns the line's number in `column`, or 0 when either is absent. */
 export function getValue(line, column) {
   return column ? (line.values[column.index] ?? 0) : 0;

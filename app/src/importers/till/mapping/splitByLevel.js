@@ -2,7 +2,7 @@
 // first only. Read as line amounts, they would be counted several times.
 import { filterByKind } from './classifyMoneyColumns';
 import { hasTag } from './profileColumns';
-import { getValue } from './sampleLines';
+import { getValue, isClose } from './sampleLines';
 
 const CONCLUSIVE_ORDER_COUNT = 3;
 
@@ -12,6 +12,14 @@ function hasOneValuePerOrder(orders, { index, kind }) {
   return orders.every(([firstLine, ...otherLines]) =>
     otherLines.every(({ values }) => [...fillers, firstLine.values[index]].includes(values[index])),
   );
+}
+
+// A line total whose neighbour happens to be blank still equals its own line's price.
+function exceedsOwnLine(line, column, amounts) {
+  const value = getValue(line, column);
+  const isOwnPrice = (other) =>
+    other !== column && hasLineHeader(other) && isClose(getValue(line, other) * line.qty, value);
+  return value > 0 && !amounts.some(isOwnPrice);
 }
 
 function hasLineHeader(column) {
@@ -43,14 +51,17 @@ export function splitByLevel(orders, moneyColumns) {
       hasTag(column, 'order') ||
       isConclusive ||
       hasShipping ||
-      (hasVaryingAmount && mixedOrders.some(([line]) => getValue(line, column) > 0)),
+      (hasVaryingAmount && mixedOrders.some(([line]) => exceedsOwnLine(line, column, amounts))),
   );
   // With one row per order, the order's amounts are the line's.
   if (orderAmounts.length === amounts.length && !isConclusive) {
     return { lineColumns: moneyColumns, orderColumns: [] };
   }
 
-  const isOrderExport = hasShipping || orderAmounts.length > 0;
+  const isOrderExport =
+    hasShipping ||
+    orderAmounts.length > 0 ||
+    candidates.some((column) => column.kind === 'tax' && hasTag(column, 'order'));
   const orderColumns = candidates.filter((column) =>
     column.kind === 'amount'
       ? orderAmounts.includes(column)

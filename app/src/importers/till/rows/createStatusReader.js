@@ -13,6 +13,7 @@ const STATUS_PATTERNS = Object.entries({
   reversal:
     'void cancellation annulation storno stornierung annulering anulacion annullo annullamento',
   refund: `refund refunds return remboursement retour avoir *erstattung ruckgabe retoure gutschrift
+    credit_note credit_memo creditnota
     terugbetaling teruggave restitutie reembolso devolucion rimborso reso`,
   // The state of a sale that was paid back, as opposed to the row of the refund.
   refunded: `refunded returned rembourse remboursee *erstattet terugbetaald reembolsad* rimborsat*`,

@@ -37,6 +37,7 @@ function rejectNamelessSale(result, columns) {
 function findSkipReason({ line, total }, hasRefundRows) {
   if (line.qty === 0 && total === 0) return 'not_an_item';
   if (line.isNegative) return null;
+  if (line.qty === 0 && line.name === '') return 'not_an_item';
   if (line.status === 'reversal') return 'cancelled';
   // Where refunds have rows of their own, those rows offset the sale.
   return line.status === 'refunded' && !hasRefundRows ? 'refunded' : null;

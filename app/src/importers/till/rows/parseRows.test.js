@@ -108,3 +108,13 @@ test('names the roles that have no column', async () => {
     details: { roles: ['date'] },
   });
 });
+
+test('rejects a blank total on the second line of a receipt', async () => {
+  const { rejectedRows } = await importLines(
+    'Date;Ticket;Article;Qté;PU;Total',
+    '13/10/2026;1;Rose;2;5;10',
+    '13/10/2026;1;Lys;1;6;',
+  );
+
+  expect(rejectedRows).toMatchObject([{ line: 3, reason: 'invalid_amount' }]);
+});

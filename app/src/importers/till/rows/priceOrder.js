@@ -31,8 +31,7 @@ function readOrderValue(orderRows, columnIndexes, decimalMark) {
 
 // Tax included in an order may cover shipping or several rates, so only a legal rate is trusted.
 function findIncludedRate(orderAmount, orderTax) {
-  const rates = [0, ...KNOWN_VAT_RATES];
-  return rates.find((rate) => matchesTaxRate(orderAmount - orderTax, orderTax, rate));
+  return KNOWN_VAT_RATES.find((rate) => matchesTaxRate(orderAmount - orderTax, orderTax, rate));
 }
 
 /**
@@ -63,9 +62,7 @@ export function priceOrder(lines, order, mapping) {
   const discountShares = allocateAmount(orderDiscount, lines);
   const taxShares = allocateAmount(addedOrderTax, lines);
   const includedRate =
-    !isTaxAdded && typeof orderTax === 'number'
-      ? findIncludedRate(orderAmount, orderTax)
-      : undefined;
+    !isTaxAdded && orderTax > 0 ? findIncludedRate(orderAmount, orderTax) : undefined;
   return lines.map((line, index) => {
     const amount = Math.max(0, line.amount - line.discount - discountShares[index]);
     const vatRate = line.vatRate ?? includedRate;

@@ -1,6 +1,6 @@
-/** Returns a regular expression source for any of `words`, in which `*` stands for letters. */
+/** Returns a regular expression source for any of `words`. `*` is any letters; `_` is a space. */
 export function joinWords(words) {
-  return `(?:${words.trim().split(/\s+/).join('|').replace(/\*/g, '[a-z]*')})`;
+  return `(?:${words.trim().split(/\s+/).join('|').replace(/\*/g, '[a-z]*').replace(/_/g, ' ')})`;
 }
 
 /** Returns a pattern that finds any of `words` in normalized text. */

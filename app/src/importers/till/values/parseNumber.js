@@ -2,6 +2,7 @@ import { removeNoise } from '../../../domain/rounding';
 
 const MAX_TEXT_LENGTH = 40;
 const PLAIN_NUMBER = /^-?\d+([.,]\d\d?)?$/;
+const SCIENTIFIC_NUMBER = /^-?\d([.,]\d+)?e[-+]\d\d?$/i;
 const CURRENCY =
   /(?:us|ca|au|nz|[acr])?\$(?: ?(?:us|ca)d?)?|[€£¥₹¤]|eur(?:os?)?|usd|gbp|chf|cad|aud|nzd|sek|nok|dkk|pln|czk|mad|xpf|s?fr\.?|kr\.?|zł|kč/gi;
 const SIGNED_DIGITS = /^(?:\( *-?(.+?) *\)|[-+]? *(.+?) *-?)$/;
@@ -45,7 +46,8 @@ function parseDecimal(digits) {
  */
 export function parseNumber(cell, decimalMark) {
   if (typeof cell === 'number') return cell;
-  if (PLAIN_NUMBER.test(cell)) return Number(cell.replace(',', '.')) + 0;
+  if (PLAIN_NUMBER.test(cell) || SCIENTIFIC_NUMBER.test(cell))
+    return Number(cell.replace(',', '.')) + 0;
   const parts = /\d/.test(cell) ? splitSign(cell) : null;
   if (!parts) return null;
   const { sign, digits } = parts;
