@@ -41,3 +41,9 @@ export async function saveContactDetails(db, changes) {
   const contactDetails = { ...(await getContactDetails(db)), ...changes, id: CONTACT_DETAILS_ID };
   return saveRecord(db, 'contactDetails', contactDetails);
 }
+
+/** Saves the result of Setup. An empty `shopName` writes no contact details. */
+export async function saveSetup(db, { shopName, settings }) {
+  if (shopName) await saveContactDetails(db, { shopName });
+  await saveSettings(db, settings);
+}
