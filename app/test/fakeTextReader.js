@@ -2,6 +2,16 @@ const CHARACTER_WIDTH = 10;
 const TEXT_HEIGHT = 20;
 const ROW_PITCH = 30;
 
+export function createFragment(text, { left, top, right, bottom }) {
+  const cornerPoints = [
+    { x: left, y: top },
+    { x: right, y: top },
+    { x: right, y: bottom },
+    { x: left, y: bottom },
+  ];
+  return { text, cornerPoints };
+}
+
 /**
  * Lays out monospaced text as OCR fragments. Two or more spaces separate the cells of a row.
  *
@@ -14,13 +24,7 @@ export function layOutFragments(rows) {
       const right = left + text.length * CHARACTER_WIDTH;
       const top = rowIndex * ROW_PITCH;
       const bottom = top + TEXT_HEIGHT;
-      const cornerPoints = [
-        { x: left, y: top },
-        { x: right, y: top },
-        { x: right, y: bottom },
-        { x: left, y: bottom },
-      ];
-      return { text, cornerPoints };
+      return createFragment(text, { left, top, right, bottom });
     }),
   );
 }

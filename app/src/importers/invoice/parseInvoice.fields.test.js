@@ -128,6 +128,12 @@ describe('totals', () => {
     });
   });
 
+  test('removes included tax when only its rate is legible', () => {
+    const receipt = parseRows(['ROSE NAOMI  10 x 1.20  12.00', 'TOTAL  12.00', 'VAT included 20%']);
+
+    expect(receipt).toMatchObject({ lines: [{ unitPriceHT: 1 }], totalHT: 10, taxAmount: 2 });
+  });
+
   test('removes included tax at the rate of each tax code', () => {
     const receipt = parseRows([
       'ROSE NAOMI   10 x 1,10   11,00 A',

@@ -55,6 +55,7 @@ describe('repairs', () => {
     ['a wrong digit in the price', 'Rose Naomi                   60     7,15     69,00'],
     ['a wrong digit in the quantity', 'Rose Naomi                   80     1,15     69,00'],
     ['a missing quantity', 'Rose Naomi                          1,15     69,00'],
+    ['a quantity joined to the price', 'Rose Naomi                       6081,15     69,00'],
     ['an illegible price', 'Rose Naomi                   60     l,t5     69,00'],
   ])('repairs %s', (_, row) => {
     expect(parseLastLine(row)).toMatchObject({
@@ -63,6 +64,15 @@ describe('repairs', () => {
       totalHT: 69,
       status: 'repaired',
     });
+  });
+
+  test('repairs a missing discount on a page that has discounts', () => {
+    const { lines } = parseRows(
+      'Tulipe Verona    50    0,52    10    23,40',
+      'Rose Naomi       60    1,20          68,40',
+    );
+
+    expect(lines[1]).toMatchObject({ quantity: 60, unitPriceHT: 1.14, status: 'repaired' });
   });
 
   test('chooses between two repairs by the invoice total', () => {
@@ -147,6 +157,12 @@ describe('descriptions', () => {
       description: 'Rose Naomi gros bouton, botte de 20',
       unitsPerPack: 20,
     });
+  });
+
+  test('does not join a product that lost its amounts to the line above', () => {
+    const { lines } = parseRows(HEADER, TULIP, PEONY, 'Ruscus botte de 10            3');
+
+    expect(lines[1]).toMatchObject({ description: 'Pivoine Sarah', unitsPerPack: null });
   });
 
   test('omits a note', () => {

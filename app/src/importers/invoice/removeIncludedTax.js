@@ -1,8 +1,8 @@
 import { roundMoney, roundTo } from '../../domain/rounding';
-import { matchAnyWord, TAX_LABEL, TOTAL_LABEL } from './vocabulary';
+import { isIncludedTaxRow } from './fields/readTotals';
+import { TAX_LABEL } from './vocabulary';
 
 const MAXIMUM_RELATIVE_GAP = 0.25;
-const INCLUDED = matchAnyWord('dont incl[a-z]* inkl enth[a-z]* davon waarvan of_which');
 
 /**
  * Tells whether the printed amounts include tax: they add up to the total with tax or, should a
@@ -11,7 +11,7 @@ const INCLUDED = matchAnyWord('dont incl[a-z]* inkl enth[a-z]* davon waarvan of_
 export function isTaxIncluded(sum, { totalHT, taxAmount, totalTTC }, summaryRows) {
   const taxRows = summaryRows.filter(({ key }) => TAX_LABEL.test(key));
   if (!(taxAmount > 0) || taxRows.length === 0) return false;
-  const saysIncluded = taxRows.some(({ key }) => INCLUDED.test(key) && !TOTAL_LABEL.test(key));
+  const saysIncluded = taxRows.some(isIncludedTaxRow);
   return (
     Math.abs(sum - totalTTC) < MAXIMUM_RELATIVE_GAP * taxAmount ||
     (saysIncluded && sum > totalHT + MAXIMUM_RELATIVE_GAP * taxAmount)

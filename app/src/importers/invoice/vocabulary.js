@@ -36,9 +36,11 @@ export const MULTIPLICATION_SIGN = /^[x×*@]$/;
 export const TOTAL_LABEL = matchAnyWord(`
   tota[l1i] totaux subtotal subtotaal totaal [a-z]*summe [a-z]*betrag gesamt warenwert netto brutto
   a_payer a_regler net_h\\.?t montant_h\\.?t montant_t\\.?t\\.?c to_pay amount_due balance_due
-  net_amount goods merchandise te_betalen zu_zahlen`);
+  net_amount ^nett?$ base_h\\.?t net_t\\.?t\\.?c goods merchandise te_betalen zu_zahlen`);
 export const TAX_LABEL = matchAnyWord(`
   t\\.?v\\.?a v\\.?a\\.?t tax taxes gst hst tps tvq mwst ust umsatzsteuer mehrwertsteuer btw`);
+export const INCLUDED_TAX_LABEL = matchAnyWord(`
+  dont incl[a-z]* inkl enth[a-z]* davon waarvan of_which`);
 export const CARRY_OVER_LABEL = matchAnyWord(`
   report reporter ubertrag carried brought forward`);
 export const PAYMENT_LABEL = matchAnyWord(`

@@ -45,6 +45,7 @@ test.each([
   ['a variety of another colour', ['Red rose'], 'Rose Avalanche'],
   ['another plant of the same colour', ['Tulipe blanche'], 'Rose blanche'],
   ['the colour pink taken for a rose', ['Rose'], 'Pivoine rose'],
+  ['a word of another plant’s name', ['Viorne boule de neige'], 'Gui boule'],
   ['an unknown product', CATALOGUE, 'Sécateur inox'],
   ['an empty name', CATALOGUE, ''],
   ['an empty catalogue', [], 'Rose'],
@@ -58,6 +59,7 @@ test.each([
   ['the stem length differs', ['Rose Avalanche 60 cm'], 'Rose Avalanche 80 cm'],
   ['the variety differs', ['Rose Red Naomi'], 'Rose Red Eagle'],
   ['only the colour of a variety differs', ['Rose Red Naomi'], 'Rose White Naomi'],
+  ['the variety is a pink form of a white one', ['Rose Avalanche'], 'Rosa Sweet Avalanche'],
   ['only one is a spray', ['Rose rouge'], 'Spray rose red'],
   ['the size differs', ['Bouquet rond M'], 'Bouquet rond L'],
 ])('is not confident when %s', (_, names, name) => {

@@ -35,7 +35,9 @@ export function createSpellingCorrector(index) {
     }
   }
   index.forEach(({ term }) => term.kind === 'word' && addWord(term.id, term));
-  TERM_BY_WORD.forEach((term, word) => index.has(term.id) && addWord(word, term));
+  TERM_BY_WORD.forEach(
+    (term, word) => index.has(term.id) && !word.includes('_') && addWord(word, term),
+  );
 
   return function correctTerm(term) {
     const isKnown = term.kind !== 'word' || index.has(term.id) || TERM_BY_WORD.has(term.id);

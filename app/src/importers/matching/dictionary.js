@@ -52,7 +52,7 @@ import importer
 
 // Articles, packaging, grades, origins and legal forms.
 const NOISE = `
-de du des d la le les et en au a of the and with per par und mit pro van cm mm gr g kg ml x tige tg
+de du des d la le les et en au a of the and for with pour avec fur per par und mit pro van cm mm gr g kg ml x tige tg
 stem st stiel stiele botte bte bunch bu bund wrap pack bos extra select premium qualite choix grade
 ecuador equateur colombia colombie kenya holland hollande sas sarl eurl sa ets ltd limited llc inc
 corp co gmbh bv b v ag`;

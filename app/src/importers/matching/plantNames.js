@@ -62,6 +62,7 @@ hedera ivy lierre efeu klimop
 ilex holly houx stechpalme hulst
 viscum mistletoe gui mistel maretak
 abies fir sapin tanne
+cynorhodon rosehip rose_hip hagebutte rozenbottel
 salix willow saule weide wilg
 olea olive olivier olijf
 rosmarinus rosemary romarin rosmarin
@@ -96,6 +97,7 @@ export const COLOR_BY_ROSE_VARIETY = new Map(
     explorer: 'red',
     rhodo: 'red',
     baccara: 'red',
+    sweet: 'pink',
     aqua: 'pink',
     hermosa: 'pink',
   }),

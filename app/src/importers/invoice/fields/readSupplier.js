@@ -91,5 +91,11 @@ export function readSupplier({ rowsAbove, rowsBelow }, shopName) {
   const candidates = [...headCandidates, ...footerCandidates].filter(
     ({ key }) => !shopLetters || !keepLetters(key).includes(shopLetters),
   );
-  return findBest(candidates, ({ score }) => score)?.name ?? null;
+  const best = findBest(candidates, ({ score }) => score);
+  // A logo often shows only the first word of the name.
+  const fullName = candidates.find(
+    ({ key, name }) =>
+      key.startsWith(`${best.key} `) && !best.key.includes(' ') && LEGAL_FORM.test(name),
+  );
+  return (fullName ?? best)?.name ?? null;
 }

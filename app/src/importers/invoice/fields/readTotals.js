@@ -2,11 +2,11 @@ import { sumBy } from '../../../domain/collections';
 import { roundMoney } from '../../../domain/rounding';
 import { findAdjacentCell } from '../layout/geometry';
 import { isSameAmount } from '../table/listSolutions';
-import { matchAnyWord, TAX_LABEL, TOTAL_LABEL } from '../vocabulary';
+import { INCLUDED_TAX_LABEL, matchAnyWord, TAX_LABEL, TOTAL_LABEL } from '../vocabulary';
 
-const WITH_TAX = matchAnyWord('t\\.?t\\.?c incl? inkl including brutto a_payer a_regler due');
+const WITH_TAX = matchAnyWord('t\\.?t\\.?c tvac incl? inkl including brutto a_payer a_regler due');
 const BEFORE_TAX = matchAnyWord(`
-  h\\.?t hors excl? exkl excluding before net netto[a-z]* sub-?_?tota+l sous zwischensumme warenwert
+  h\\.?t htva nett hors excl? exkl excluding before net netto[a-z]* sub-?_?tota+l sous zwischensumme warenwert
   goods merchandise`);
 const TAX_BASE = matchAnyWord('base no nr number id reg idnr');
 
@@ -47,6 +47,21 @@ function listLabelledAmounts(rows, hasCents) {
   return amounts;
 }
 
+/** Tells whether a row reads like "of which VAT 20 %". */
+export function isIncludedTaxRow({ key }) {
+  return TAX_LABEL.test(key) && INCLUDED_TAX_LABEL.test(key) && !TOTAL_LABEL.test(key);
+}
+
+/** Computes the tax from its rate, for a receipt whose only tax amount is absent or illegible. */
+function deriveIncludedTax(rows, totalTTC) {
+  const rates = rows
+    .filter(isIncludedTaxRow)
+    .flatMap(({ tokens }) => tokens.filter(({ number }) => number?.isPercent));
+  if (rates.length !== 1) return 0;
+  const rate = rates[0].number.value;
+  return (totalTTC * rate) / (100 + rate);
+}
+
 /**
  * Reads the printed totals. An invoice can print several subtotals and tax amounts, so the ones
  * that agree with each other, or with the sums of what was read, come first.
@@ -68,8 +83,8 @@ export function readTotals(rows, { lineSum, chargeSum, hasCents }) {
     const totalHT = nets.find((amount) => isSameAmount(amount, sum)) ?? nets[0] ?? null;
     return { totalHT, taxAmount: taxes.length > 0 ? roundMoney(taxes[0]) : null, totalTTC };
   }
-  const derivedNets = (taxes.length > 0 ? taxes : [0]).map((amount) =>
-    roundMoney(totalTTC - amount),
+  const derivedNets = (taxes.length > 0 ? taxes : [deriveIncludedTax(rows, totalTTC)]).map(
+    (amount) => roundMoney(totalTTC - amount),
   );
   const totalHT =
     derivedNets.find((derived) => nets.some((amount) => isSameAmount(amount, derived))) ??
@@ -77,5 +92,5 @@ export function readTotals(rows, { lineSum, chargeSum, hasCents }) {
     nets.find((amount) => amount < totalTTC && taxes[0] !== 0) ??
     derivedNets[0];
   const taxAmount = roundMoney(totalTTC - totalHT);
-  return { totalHT, taxAmount: taxAmount >= 0 ? taxAmount : null, totalTTC };
+  return { totalHT, taxAmount: taxAmount > 0 || taxes.length > 0 ? taxAmount : null, totalTTC };
 }

@@ -1,6 +1,6 @@
-const DIGIT_BY_LOOKALIKE = { O: '0', o: '0', l: '1', I: '1', S: '5', B: '8' };
+const DIGIT_BY_LOOKALIKE = { O: '0', o: '0', '©': '0', Ø: '0', l: '1', I: '1', S: '5', B: '8' };
 // A sign or a parenthesis, the digits, then a percent sign or the tax code letter of a receipt.
-const NUMBER = /^([-−(]?)(\d[\d.,']*\d|\d|[.,]\d\d)([-)]?)(%\)?|[A-E*])?[.,]?$/;
+const NUMBER = /^([-−(]?)(\d[\d.,']*\d|\d|[.,]\d\d)([-)]?)(%\)?|[A-Z*])?[.,]?$/;
 const GROUPED_THOUSANDS = /^[1-9]\d{0,2}([.,']\d{3})+$/;
 
 /**
@@ -11,7 +11,8 @@ const GROUPED_THOUSANDS = /^[1-9]\d{0,2}([.,']\d{3})+$/;
  * @property {boolean} isNegative
  * @property {boolean} isPercent
  *
- * @typedef {{ value: number, hasDecimals: boolean, isRepaired: boolean }} Reading
+ * @typedef {{ value: number, hasDecimals: boolean, decimalCount?: number,
+ *   isRepaired: boolean }} Reading
  */
 
 function listReadings(text) {
@@ -20,6 +21,7 @@ function listReadings(text) {
   const shiftPoint = (decimalCount, isRepaired) => ({
     value: integer.value / 10 ** decimalCount,
     hasDecimals: true,
+    decimalCount,
     isRepaired,
   });
   const decimals = /[.,](\d+)$/.exec(text)?.[1];
@@ -28,14 +30,14 @@ function listReadings(text) {
     return GROUPED_THOUSANDS.test(text) ? [decimal, integer] : [decimal];
   }
   // OCR often loses the decimal separator.
-  if (digits.length === 3) return [integer, shiftPoint(2, true)];
-  if (digits.length > 3) return [integer, shiftPoint(2, true), shiftPoint(3, true)];
-  return [integer];
+  const decimalCounts = [2, 3, 4].filter((decimalCount) => decimalCount < digits.length);
+  return [integer, ...decimalCounts.map((decimalCount) => shiftPoint(decimalCount, true))];
 }
 
 function replaceLookalikes(text) {
-  if (!/^[\dOolISB]+[.,][\dOolISB]{2}$|^[\dOolI]+$/.test(text) || !/\d/.test(text)) return text;
-  return text.replace(/[OolISB]/g, (letter) => DIGIT_BY_LOOKALIKE[letter]);
+  if (!/^[\dOo©ØlISB]+[.,][\dOo©ØlISB]{2,4}$|^[\dOolI]+$/.test(text) || !/\d/.test(text))
+    return text;
+  return text.replace(/[Oo©ØlISB]/g, (letter) => DIGIT_BY_LOOKALIKE[letter]);
 }
 
 /**
@@ -57,7 +59,10 @@ export function readNumber(text) {
     value: readings[0].value,
     readings,
     hasDecimals: readings[0].hasDecimals,
-    isNegative: prefix === '(' ? suffix === ')' : prefix !== '' || suffix === '-',
+    isNegative:
+      prefix === '('
+        ? suffix === ')'
+        : prefix !== '' || (suffix === '-' && readings[0].hasDecimals),
     isPercent,
   };
 }

@@ -19,8 +19,8 @@ import { readNumber } from './readNumber';
 // What OCR makes of the rules of a table.
 const CELL_TEXT = /[^|[\]{}_~=—«»“”]+/g;
 // OCR can put a space beside a decimal separator, as in "35, 50".
-const WORD = /\S*\d(?:[.,] | [.,])\d\d(?![\d.,]| ?cm)\S*|\S+/g;
-const PRODUCT_OF_NUMBERS = /^(-?\d[\d.,]*|)([x×*@])([€$£]?\d[\d.,]*|[lI]|)$/i;
+const WORD = /\S*[\d©Ø](?:[.,] | [.,])\d\d(?![\d.,]| ?cm)\S*|[0©Ø][.,] \d{3}\b|\S+/g;
+const PRODUCT_OF_NUMBERS = /^(-?\d[\d.,]*|)([x×*@])([€$£]?\d[\d., ]*|[lI]|)$/i;
 const NUMBER_WITH_SUFFIX = /^([€$£]?\d[\d.,]*[€$£]?)(\/?)([a-zà-ü]+\.?)$/i;
 
 /** Splits "2x12", "@0.85" and "0,85/tige" into their parts. */

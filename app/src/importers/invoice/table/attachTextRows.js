@@ -1,3 +1,4 @@
+import { getMedian } from '../layout/geometry';
 import { isNameWord } from './readDescription';
 
 // In text heights.
@@ -46,17 +47,25 @@ function attachTextRow(textEntry, above, below, columnRight) {
   }
 }
 
+/** Finds how far the description column reaches, ignoring labels that stand in other columns. */
+function measureColumnRight(entries) {
+  const named = entries.filter((entry) => entry.description.length > 0);
+  const left = getMedian(named.map(({ description }) => description[0].left));
+  return Math.max(
+    ...named
+      .filter(({ description, row }) => description[0].left < left + 3 * row.height)
+      .map(({ description }) => getLast(description).right),
+  );
+}
+
 /**
  * Adds each row without an amount to the `description` or the `notes` of the entry that it belongs
  * to. A section title belongs to none.
  */
 export function attachTextRows(entries) {
-  const columnRight = Math.max(
-    ...entries
-      .filter((entry) => (entry.solution || entry.isText) && entry.description.length > 0)
-      .map((entry) => getLast(entry.description).right),
-  );
+  const columnRight = measureColumnRight(entries);
   entries.forEach((entry, index) => {
-    if (entry.isText) attachTextRow(entry, entries[index - 1], entries[index + 1], columnRight);
+    if (entry.isText && !entry.isDamaged)
+      attachTextRow(entry, entries[index - 1], entries[index + 1], columnRight);
   });
 }

@@ -1,3 +1,4 @@
+import { sumBy } from '../../../domain/collections';
 import { roundMoney, roundTo } from '../../../domain/rounding';
 import { isPlantName } from '../../matching/dictionary';
 import { joinTokens } from '../layout/splitIntoCells';
@@ -41,14 +42,23 @@ function applyDiscount(line, amount) {
   line.unitPriceHT = roundTo(line.totalHT / line.quantity, 4);
 }
 
-function findKind({ description, usedTokens, solution }) {
+function findKind({ description, solution }) {
   const key = joinTokens(description, 'key');
   if (DISCOUNT_LABEL.test(key) && solution.quantity.value === 1) return 'discount';
   // Returned goods are a credit: they add no stock and set no price.
-  if (usedTokens.some((token) => token !== solution.adjustment && token.number?.isNegative)) {
+  if (
+    [...solution.quantity.tokens, ...solution.total.tokens].some(({ number }) => number?.isNegative)
+  ) {
     return 'credit';
   }
   return CHARGE_LABEL.test(key) && !isPlantName(description[0]?.key) ? 'charge' : 'product';
+}
+
+/** Recognises a subtotal by its amount, whatever its label. */
+function isSubtotal({ solution }, earlierEntries) {
+  const isAmountOnly = solution.price.tokens.length + solution.quantity.tokens.length === 0;
+  const sum = sumBy(earlierEntries, (entry) => entry.totalHT);
+  return isAmountOnly && earlierEntries.length > 2 && isSameAmount(solution.amount, sum);
 }
 
 /** Separates a table's products from its freight, deposits, credits and discounts. */
@@ -57,6 +67,7 @@ export function classifyEntries({ entries, headings }) {
   const lines = [];
   const charges = [];
   entries.forEach((entry, index) => {
+    if (isSubtotal(entry, [...lines, ...charges])) return;
     const { amount } = entry.solution;
     const lastLine = kinds[index - 1] === 'product' ? lines[lines.length - 1] : null;
     const isFollowedByProduct = kinds[index + 1] === 'product';

@@ -1,5 +1,6 @@
 import { findBest } from '../layout/geometry';
-import { matchAnyWord } from '../vocabulary';
+import { joinTokens } from '../layout/splitIntoCells';
+import { matchAnyWord, TAX_LABEL } from '../vocabulary';
 
 const MINIMUM_ROLE_COUNT = 2;
 
@@ -11,27 +12,52 @@ const PATTERN_BY_ROLE = {
     farm kweker erzeuger zuchter`),
   description: matchAnyWord(`
     designation description libelle articles? produits? products? items? details bezeichnung
-    beschreibung artikel produkt omschrijving variete variety`),
+    beschreibung artikel produkt omschrijving variete variety goods`),
   price: matchAnyWord(`
-    prix p\\.?_?u puht price rate cost [a-z-]*preis prijs tarif`),
+    prix p\\.?_?u puht price rate cost [a-z-]*preis [a-z]*prijs tarif ^each$ ^per_[a-z]+`),
   packSize: matchAnyWord(`
     cond conditionnement colisage pcb contenu content cont inhalt inhoud ape vpe ^ve$ pack_size
     ^pack$ (?:tiges|stems|st|stiele|units|qte|qty)_?(?:/|per|par|pro)_?[a-z]+`),
   quantity: matchAnyWord(`
     qte qt quantite nb nombre qty quantity menge anzahl aantal colli colis tiges stems stiele
-    bottes bunches boxes livre shipped`),
+    bottes bunches wraps packs boxes livre shipped`),
   total: matchAnyWord(`
     montant total amount ext extension value net betrag gesamt summe bedrag totaal`),
-  discount: matchAnyWord('rem remise disc discount rabatt korting'),
+  discount: matchAnyWord('rem remise disc discount rab rabatt korting'),
+  tax: TAX_LABEL,
   length: matchAnyWord('long longueur lg length lange lengte cm s1'),
 };
 const TOTAL_PRICE = /\b(ext[a-z]*\.?|total|line) (price|cost)|prix total|ges[a-z]*\W*preis/;
+const LINKING_WORD = /^(per|par|pro|de|du|of|\/|x|total|net|ext\.?|code|nb|unit)$/;
 const ROLES = Object.keys(PATTERN_BY_ROLE);
 
+function findRole(key) {
+  if (TOTAL_PRICE.test(key)) return 'total';
+  return ROLES.find((role) => PATTERN_BY_ROLE[role].test(key)) ?? null;
+}
+
+/** Splits a cell in which OCR ran several headings together, such as "Colisage Qté Montant". */
+function splitHeadings({ tokens }) {
+  const groups = [[tokens[0]]];
+  for (const token of tokens.slice(1)) {
+    const group = groups[groups.length - 1];
+    const [groupRole, role] = [findRole(joinTokens(group, 'key')), findRole(token.key)];
+    const isLinked = LINKING_WORD.test(token.key) || LINKING_WORD.test(token.previous.key);
+    if (groupRole && role && role !== groupRole && !isLinked) groups.push([token]);
+    else group.push(token);
+  }
+  return groups;
+}
+
 function listHeadings(row) {
-  return row.cells.map(({ key, left, right }) => {
-    const role = ROLES.find((candidate) => PATTERN_BY_ROLE[candidate].test(key)) ?? null;
-    return { key, left, right, role: TOTAL_PRICE.test(key) ? 'total' : role };
+  return row.cells.flatMap(splitHeadings).map((tokens) => {
+    const key = joinTokens(tokens, 'key');
+    return {
+      key,
+      role: findRole(key),
+      left: tokens[0].left,
+      right: tokens[tokens.length - 1].right,
+    };
   });
 }
 

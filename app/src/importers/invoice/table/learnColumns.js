@@ -46,5 +46,10 @@ export function learnColumns(solutions, headings) {
       0,
     ),
     total: locate(({ total }) => total.tokens[0]),
+    priceDecimalCount: getMedian(samples.map(({ price }) => price.decimalCount ?? 0)),
+    // Above 1 where the total column adds tax to prices that exclude it.
+    taxMultiplier: getMedian(
+      samples.map(({ total, amount }) => (amount ? total.value / amount : 1)),
+    ),
   };
 }

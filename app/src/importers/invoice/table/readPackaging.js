@@ -1,8 +1,8 @@
-import { closest, distance } from 'fastest-levenshtein';
 import { findOverlapping } from '../layout/geometry';
 import { joinTokens } from '../layout/splitIntoCells';
 import { findUnit, UNIT_WORDS } from '../vocabulary';
-import { isCount, isMultiplicationSign, listCountProducts } from './listSolutions';
+import { findHeadingUnit, findPrintedUnit } from './findPrintedUnit';
+import { isCount, listCountProducts } from './listSolutions';
 
 const MAXIMUM_PACK_SIZE = 500;
 // No pack of flowers costs less, in euros, pounds or dollars.
@@ -17,32 +17,10 @@ const PACK_SIZE_PATTERNS = [
   '\\b([5-9]|\\d{2,3}) ?(?:tiges|tg|stems?|stiele|stelen|st|pcs|pk|er)\\b',
   '\\((\\d{1,3})\\)',
 ].map((source) => new RegExp(source));
-const BUNCH_HEADING = /^(bunches|bu|bottes|btes|bunde?)\b(?! x)/;
-const PER_UNIT = /(?:\bper |\bpar |\bpro |\bje |\bla |(?:^|prix|price|preis) ?\/ ?)([a-z]+)/;
 
 function findPackSize(text) {
   const sizes = PACK_SIZE_PATTERNS.map((pattern) => Number(pattern.exec(text)?.[1]));
   return sizes.find((size) => size > 1) ?? null;
-}
-
-/** Reads the word after a number as a unit, allowing one wrong letter when it ends its cell. */
-function findUnitAfter(token, tokens) {
-  const index = tokens.indexOf(token);
-  const [word, next] = tokens.slice(index + 1).filter(({ key }) => !/^(\/|per|par|pro)$/.test(key));
-  if (index < 0 || !word) return null;
-  const endsCell = !next?.previous || Boolean(next.number) || isMultiplicationSign(next);
-  if (!endsCell && !word.previous) return null;
-  if (findUnit(word.key) || !endsCell || word.key.length < 4) return findUnit(word.key);
-  const nearest = closest(word.key, UNIT_WORDS);
-  return distance(word.key, nearest) === 1 ? findUnit(nearest) : null;
-}
-
-function findHeadingUnit(token, headings) {
-  const heading = (token && findOverlapping(headings, token)?.key) ?? '';
-  const words = heading.split(/[^a-z]+/);
-  const unit = words.map(findUnit).find(Boolean);
-  // "Unit price" says nothing about what a unit is.
-  return unit === 'piece' ? null : unit;
 }
 
 /** Finds the content of packs × content, whether or not their product is printed too. */
@@ -74,29 +52,6 @@ function derivePackSize({ quantity }, spareTokens, headings) {
   );
   const size = stemTotal?.value / quantity.value;
   return Number.isInteger(size) && size > 1 ? size : null;
-}
-
-function findPrintedUnit({ row, solution }, text, content, headings) {
-  const quantityToken = solution.quantity.tokens[solution.quantity.tokens.length - 1];
-  const [priceToken] = solution.price.tokens;
-  const unitCell = row.cells.find((cell) => findUnit(cell.tokens[0].key) && !cell.tokens[1]);
-  const perUnit = PER_UNIT.exec(text);
-  // "10 stems per bunch" gives the pack size, not the unit of the price.
-  const isPackSize =
-    perUnit && /\d+ ?(tiges|stems|stiele|st)? ?$/.test(text.slice(0, perUnit.index));
-  // "Pack" or "Colli x content" above the content of a pack does not make it a number of packs.
-  const isContent =
-    solution.quantity.tokens.length > 1 &&
-    !BUNCH_HEADING.test(findOverlapping(headings, quantityToken)?.key ?? '');
-  return (
-    (perUnit && !isPackSize && findUnit(perUnit[1])) ||
-    findHeadingUnit(priceToken, headings) ||
-    findUnitAfter(priceToken, row.tokens) ||
-    findUnitAfter(quantityToken, row.tokens) ||
-    (content === null && unitCell && findUnit(unitCell.key)) ||
-    (!isContent && findHeadingUnit(quantityToken, headings)) ||
-    null
-  );
 }
 
 /**

@@ -1,11 +1,4 @@
-import {
-  CARRY_OVER_LABEL,
-  CHARGE_LABEL,
-  DISCOUNT_LABEL,
-  PAYMENT_LABEL,
-  TAX_LABEL,
-  TOTAL_LABEL,
-} from '../vocabulary';
+import { CARRY_OVER_LABEL, PAYMENT_LABEL, TAX_LABEL, TOTAL_LABEL } from '../vocabulary';
 import { attachNames } from './attachNames';
 import { attachTextRows } from './attachTextRows';
 import { chooseSolution } from './chooseSolution';
@@ -13,62 +6,17 @@ import { findHeader } from './findHeader';
 import { joinSplitRows } from './joinSplitRows';
 import { learnColumns } from './learnColumns';
 import { listSolutions } from './listSolutions';
-import { isNameWord, readDescription } from './readDescription';
-import { repairRow } from './repairRow';
+import { isNameWord } from './readDescription';
+import { readEntry, readEntryBelowTable } from './readEntry';
 
 const SUMMARY_LABELS = [TOTAL_LABEL, TAX_LABEL, CARRY_OVER_LABEL, PAYMENT_LABEL];
 const NO_TABLE = { columns: {}, headings: [] };
-const MAXIMUM_CHARGE_WORD_COUNT = 7;
-
-/**
- * @typedef {object} Entry A row of the table.
- * @property {import('../layout/buildRows').Row} row
- * @property {import('./listSolutions').Solution} solution With a `status`.
- * @property {object[]} usedTokens The tokens that the solution accounts for.
- * @property {object[]} description Tokens, from several rows when the text wraps.
- * @property {string[]} notes
- */
 
 function isSummaryRow(row, isSolved) {
   const textCells = row.cells.filter((cell) => cell.tokens.some(isNameWord));
   // A product's row can name its tax in a later column.
   const cells = isSolved ? textCells.slice(0, 1) : row.cells;
   return cells.some(({ key }) => SUMMARY_LABELS.some((label) => label.test(key)));
-}
-
-function addStatus(solution) {
-  const isRepaired = [solution.quantity, solution.price, solution.total].some(
-    (factor) => factor.isRepaired,
-  );
-  return { ...solution, status: isRepaired ? 'repaired' : 'exact', alternatives: [] };
-}
-
-/** Reads a charge or a discount printed as a label and an amount, wherever the amount stands. */
-function readLabelledAmount(row) {
-  const amounts = row.tokens.filter(({ number }) => number?.hasDecimals && !number.isPercent);
-  const total = amounts[amounts.length - 1];
-  const isCharge = CHARGE_LABEL.test(row.key) || DISCOUNT_LABEL.test(row.key);
-  if (!total || !isCharge || total.previous?.previous?.previous) return null;
-  if (row.tokens.filter(isNameWord).length > MAXIMUM_CHARGE_WORD_COUNT) return null;
-  return addStatus({
-    quantity: { value: 1, tokens: [] },
-    price: { tokens: [] },
-    total: { tokens: [total] },
-    adjustment: null,
-    unitPrice: total.number.value,
-    amount: total.number.value,
-  });
-}
-
-function createEntry(row, solution, headings) {
-  const factors = solution ? [solution.quantity, solution.price, solution.total] : [];
-  const usedTokens = [...factors.flatMap((factor) => factor.tokens), solution?.adjustment].filter(
-    Boolean,
-  );
-  const description = readDescription(row, usedTokens, headings);
-  const hasSeveralNumbers = row.cells.filter((cell) => cell.tokens[0].number).length > 1;
-  const isText = !solution && !hasSeveralNumbers;
-  return { row, solution, usedTokens, description, notes: [], isText };
 }
 
 /** An entry without a name is kept only when its numbers multiply out. */
@@ -106,7 +54,7 @@ function locateTable(rows, candidates) {
  * Reads the priced rows of a page: first by arithmetic alone, then again with the columns that the
  * first pass reveals.
  *
- * @returns {{ entries: Entry[], headings: object[], rowsAbove: object[], rowsBelow: object[] }}
+ * @returns {{ entries: import('./readEntry').Entry[], headings: object[], rowsAbove: object[], rowsBelow: object[] }}
  */
 export function readTable(pageRows, hasCents) {
   const rows = joinSplitRows(pageRows, hasCents);
@@ -120,15 +68,10 @@ export function readTable(pageRows, hasCents) {
   const isReceipt = !columns.price || rows.some((row) => row.factorRow);
   const table = { columns, headings, hasCents, isReceipt };
 
-  const entries = candidates.slice(start).map(({ row, solutions, isSummary }, offset) => {
-    if (isSummary) return { row, description: [] };
-    const isInTable = start + offset < end;
-    const chosen = isInTable ? chooseSolution(solutions, table) : null;
-    if (chosen) return createEntry(row, addStatus(chosen), headings);
-    const charge = readLabelledAmount(row);
-    if (charge) return createEntry(row, charge, []);
-    return isInTable ? createEntry(row, repairRow(row, table), headings) : { row, description: [] };
-  });
+  const entries = [
+    ...candidates.slice(start, end).map((candidate) => readEntry(candidate, table)),
+    ...candidates.slice(end).map(readEntryBelowTable),
+  ];
   attachNames(entries);
   attachTextRows(entries);
 

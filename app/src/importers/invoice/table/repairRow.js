@@ -1,10 +1,8 @@
-import { distance } from 'fastest-levenshtein';
-import { roundMoney, roundTo } from '../../../domain/rounding';
+import { roundMoney } from '../../../domain/rounding';
 import { findBest, findOverlapping, measureOverlap } from '../layout/geometry';
 import { isInColumn } from './learnColumns';
-import { isCount, isSameAmount } from './listSolutions';
-
-const MAXIMUM_DAMAGED_DIGITS = 2;
+import { listRepairs } from './listRepairs';
+import { isCount } from './listSolutions';
 
 function findInColumn(tokens, column) {
   const candidates = tokens.filter((token) => isInColumn(token, column));
@@ -20,7 +18,9 @@ function locateReceiptTokens({ tokens, factorRow }) {
 function locateTokens(row, { columns, headings }) {
   if (row.factorRow) return locateReceiptTokens(row);
   const tokens = row.tokens.filter((token) => token.number || /\d[.,]|[.,]\d/.test(token.text));
-  const amounts = tokens.filter((token) => token.number?.hasDecimals && !token.number.isPercent);
+  const amounts = tokens
+    .filter((token) => token.number?.hasDecimals && !token.number.isPercent)
+    .filter((token) => findOverlapping(headings, token)?.role !== 'tax');
   const columnPrice = findInColumn(tokens, columns.price);
   const total = columns.total
     ? findInColumn(tokens, columns.total)
@@ -31,53 +31,47 @@ function locateTokens(row, { columns, headings }) {
   const quantity = columns.quantity
     ? findInColumn(others, columns.quantity)
     : (counts.find((token) => findOverlapping(headings, token)?.role === 'quantity') ??
-      counts.find((token) => !token.previous && token.text.length <= 3));
+      counts.find((token) => headings.length === 0 && !token.previous && token.text.length <= 3));
   const packCount = quantity && findInColumn(counts, columns.packCount);
   return {
     quantityTokens: [packCount !== quantity && packCount, quantity].filter(Boolean),
     price,
     total,
-    discount: findInColumn(others, columns.discount),
+    discount:
+      findInColumn(others, columns.discount) ??
+      others.find((token) => findOverlapping(headings, token)?.role === 'discount'),
   };
 }
 
-function readAmount(token, hasCents) {
-  const reading = token?.number?.readings.find(({ hasDecimals }) => hasDecimals === hasCents);
+/** An amount that lost its decimal separator takes the number of decimals of its column. */
+function readAmount(token, hasCents, decimalCount) {
+  const readings = (token?.number?.readings ?? []).filter(
+    ({ hasDecimals }) => hasDecimals === hasCents,
+  );
+  const reading =
+    readings.find((candidate) => candidate.isRepaired && candidate.decimalCount === decimalCount) ??
+    readings[0];
   return reading?.value ?? null;
 }
 
-/** Counts the digits by which a printed number differs from `value`; an unread one counts as 0. */
-function countDamagedDigits(printed, value) {
-  if (printed === null) return 0;
-  const [printedText, text] = [printed.toFixed(2), value.toFixed(2)];
-  // OCR mistakes a digit more often than it drops or adds one.
-  return distance(printedText, text) + (printedText.length === text.length ? 0 : 0.5);
+function readPrintedValues({ quantityTokens, price, total, discount }, { hasCents, columns }) {
+  const quantity = quantityTokens.reduce((product, token) => product * token.number?.value, 1);
+  const amount = readAmount(total, hasCents, 2);
+  return {
+    quantity: quantityTokens.length > 0 && quantity > 0 ? quantity : null,
+    price: readAmount(price, hasCents, columns.priceDecimalCount),
+    total: amount === null ? null : roundMoney(amount / (columns.taxMultiplier ?? 1)),
+    discountRate: discount?.number?.value < 100 ? discount.number.value : null,
+  };
 }
 
-/** Derives each number from the other two, and keeps the results that an invoice could print. */
-function listRepairs({ quantity, price, total }, multiplier) {
-  const repairs = [];
-  const addRepair = (repair, damage) => {
-    const isExact = isSameAmount(repair.quantity * repair.price * multiplier, repair.total);
-    if (isExact && repair.quantity > 0 && damage <= MAXIMUM_DAMAGED_DIGITS) {
-      repairs.push({ ...repair, damage });
-    }
+function keepPrintedValues({ quantity, price, total, discountRate }) {
+  const count = quantity ?? 1;
+  return {
+    quantity: count,
+    unitPrice: price === null ? total / count : price * (1 - (discountRate ?? 0) / 100),
+    amount: total ?? price,
   };
-  if (quantity && price !== null) {
-    const derived = roundMoney(quantity * price * multiplier);
-    addRepair({ quantity, price, total: derived }, countDamagedDigits(total, derived));
-  }
-  if (quantity && total) {
-    const derived = roundTo(total / quantity / multiplier, price === null ? 4 : 2);
-    addRepair({ quantity, price: derived, total }, countDamagedDigits(price, derived));
-  }
-  if (price && total) {
-    const derived = roundTo(total / price / multiplier);
-    // Chance seldom divides a total into a whole quantity, so that outweighs one damaged digit.
-    const damage = countDamagedDigits(quantity, derived) - 1;
-    addRepair({ quantity: derived, price, total }, damage);
-  }
-  return repairs.sort((a, b) => a.damage - b.damage);
 }
 
 /**
@@ -87,38 +81,28 @@ function listRepairs({ quantity, price, total }, multiplier) {
  *   allows as `alternatives`. Null when the row holds no amount.
  */
 export function repairRow(row, table) {
-  const { quantityTokens, price, total, discount } = locateTokens(row, table);
-  const printed = {
-    quantity: quantityTokens.reduce((product, token) => product * token.number?.value, 1),
-    price: readAmount(price, table.hasCents),
-    total: readAmount(total, table.hasCents),
-  };
-  if (quantityTokens.length === 0 || !printed.quantity) printed.quantity = null;
+  const tokens = locateTokens(row, table);
+  const { quantityTokens, price, total, discount } = tokens;
+  const printed = readPrintedValues(tokens, table);
   const hasAmount = [price, total].some((token) => token?.number?.hasDecimals === table.hasCents);
-  if (!hasAmount) return null;
+  // A lone amount without decimals may be a code, but two numbers in their columns make a line.
+  const valueCount = [printed.quantity, printed.price, printed.total].filter(Boolean).length;
+  if (!hasAmount && !(table.columns.price && valueCount >= 2)) return null;
 
-  const multiplier = discount?.number?.value < 100 ? 1 - discount.number.value / 100 : 1;
-  const [repair, ...alternatives] = listRepairs(printed, multiplier).map((values) => ({
-    quantity: values.quantity,
-    unitPrice: values.price * multiplier,
-    amount: values.total,
-  }));
-  const quantity = printed.quantity ?? 1;
-  const values = repair ?? {
-    quantity,
-    unitPrice: printed.price === null ? printed.total / quantity : printed.price * multiplier,
-    amount: printed.total ?? printed.price,
-  };
+  const [repair, ...alternatives] = listRepairs(printed, Boolean(table.columns.discount));
+  const { quantity, unitPrice, amount } = repair ?? keepPrintedValues(printed);
   // A receipt prints neither quantity nor price for a single article.
-  const isSingleArticle = !price && printed.quantity === null && table.isReceipt;
+  const amountCount = row.tokens.filter((token) => token.number?.hasDecimals).length;
+  const isSingleArticle =
+    table.isReceipt && amountCount === 1 && !price && printed.quantity === null;
   const unrepairedStatus = isSingleArticle ? 'exact' : 'mismatch';
   return {
-    quantity: { value: values.quantity, tokens: quantityTokens },
+    quantity: { value: quantity, tokens: quantityTokens },
     price: { tokens: price ? [price] : [] },
     total: { tokens: total ? [total] : [] },
     adjustment: discount,
-    unitPrice: values.unitPrice,
-    amount: values.amount,
+    unitPrice,
+    amount,
     status: repair ? 'repaired' : unrepairedStatus,
     alternatives,
   };
