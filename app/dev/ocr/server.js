@@ -11,24 +11,27 @@ const DEFAULT_PORT = 8082;
 const MAXIMUM_IMAGE_BYTES = 25 * 1024 * 1024;
 const SAUVOLA_THRESHOLDING = '2';
 
-async function startWorker() {
+// Passed with each image, since an unreadable one leaves the worker in another segmentation mode.
+const RECOGNITION_OPTIONS = {
+  rotateAuto: true,
+  // The automatic mode drops columns of numbers.
+  tessedit_pageseg_mode: PSM.SINGLE_BLOCK,
+  // A local threshold keeps the text that lies in a shadow.
+  thresholding_method: SAUVOLA_THRESHOLDING,
+};
+
+function startWorker() {
   // The French model covers the English alphabet too.
-  const worker = await createWorker(frenchModel.code, OEM.LSTM_ONLY, {
+  return createWorker(frenchModel.code, OEM.LSTM_ONLY, {
     langPath: frenchModel.langPath,
     cacheMethod: 'none',
     // Without a handler, tesseract.js also rethrows a rejected job as an uncaught exception.
     errorHandler: (error) => console.error(error),
   });
-  await worker.setParameters({
-    tessedit_pageseg_mode: PSM.SINGLE_BLOCK,
-    // A local threshold keeps the text that lies in a shadow.
-    thresholding_method: SAUVOLA_THRESHOLDING,
-  });
-  return worker;
 }
 
 async function readFragments(worker, image) {
-  const { data } = await worker.recognize(image, { rotateAuto: true }, { blocks: true });
+  const { data } = await worker.recognize(image, RECOGNITION_OPTIONS, { blocks: true });
   return (data.blocks ?? [])
     .flatMap((block) => block.paragraphs)
     .flatMap((paragraph) => paragraph.lines)

@@ -92,10 +92,9 @@ export function readSupplier({ rowsAbove, rowsBelow }, shopName) {
     ({ key }) => !shopLetters || !keepLetters(key).includes(shopLetters),
   );
   const best = findBest(candidates, ({ score }) => score);
-  // A logo often shows only the first word of the name.
-  const fullName = candidates.find(
-    ({ key, name }) =>
-      key.startsWith(`${best.key} `) && !best.key.includes(' ') && LEGAL_FORM.test(name),
-  );
+  // A logo often shows only one word of the name.
+  const logoWord = /^[a-z]{5,}(?![^a-z]*[a-z]{2})/.exec(best?.key ?? '')?.[0];
+  const fullName =
+    logoWord && candidates.find(({ key, name }) => key.includes(logoWord) && LEGAL_FORM.test(name));
   return (fullName ?? best)?.name ?? null;
 }
