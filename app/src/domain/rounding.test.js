@@ -16,7 +16,7 @@ describe('roundMoney', () => {
     expect(roundMoney(-0.001)).toBe(0);
   });
 
-  test('agrees with exact fractions on the cost of any number of stems', () => {
+  test('agrees with exact fractions on the cost of any number of stems', async () => {
     const property = fc.property(
       fc.integer({ min: 1, max: 100_000 }),
       fc.integer({ min: 1, max: 200 }),
@@ -30,7 +30,7 @@ describe('roundMoney', () => {
         expect(roundMoney(cost)).toBe(Number(expectedCents) / 100);
       },
     );
-    fc.assert(property, { seed: 1, numRuns: 5000 });
+    await fc.assert(property, { seed: 1, numRuns: 5000 });
   });
 });
 
