@@ -1,5 +1,6 @@
 import { toDateString } from '../domain/calendar';
 import { createClock } from './clock';
+import { createSerialQueue } from './createSerialQueue';
 import { getLocalValue, setLocalValue } from './localValues';
 import { migrate } from './migrations/migrate';
 import { runInTransaction } from './runInTransaction';
@@ -34,13 +35,7 @@ export async function openStore({ connection, getDeviceTime, createId }) {
   };
   const clock = createClock(getDeviceTime, await getLocalValue(statements, CLOCK_KEY));
   const listeners = new Set();
-  let queueTail = Promise.resolve();
-
-  function enqueue(operation) {
-    const result = queueTail.then(operation);
-    queueTail = result.catch(() => {});
-    return result;
-  }
+  const { enqueue } = createSerialQueue();
 
   /** @returns {Db} */
   function createDb(now) {

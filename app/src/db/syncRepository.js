@@ -2,7 +2,7 @@ import { groupBy } from '../domain/collections';
 import { getLocalValue, setLocalValue } from './localValues';
 import { readRecords } from './recordStore/readRecords';
 import { RECORD_TYPES } from './recordStore/recordTypes';
-import { JSON_LIST, replaceRows } from './recordStore/sql';
+import { JSON_LIST } from './recordStore/sql';
 import { writeRecords } from './recordStore/writeRecords';
 
 /** @typedef {import('../api/schema').components['schemas']['Record']} SyncRecord */
@@ -72,13 +72,6 @@ export async function listPendingRecordsAfter(db, timestamp) {
   return readRecordsByKey(db, keys);
 }
 
-/** Stores `records` with their own timestamps and queues them. */
-export async function writePendingRecords(db, records) {
-  await writeRecords(db, records);
-  const rows = records.map(({ type, id, updatedAt }) => [type, id, updatedAt]);
-  await replaceRows(db, 'pending_records', ['type', 'id', 'updated_at'], rows);
-}
-
 /** Clears the pending flag of each of `sentRecords` that was not edited since it was read. */
 export async function clearPendingFlags(db, sentRecords) {
   for (const [type, records] of groupByType(sentRecords)) {
@@ -90,6 +83,7 @@ export async function clearPendingFlags(db, sentRecords) {
   }
 }
 
+/** Returns a JSON object from id to `updatedAt`, which `json_each` reads as `key` and `value`. */
 function serializeTimestamps(records) {
   return `{${records.map(({ id, updatedAt }) => `${JSON.stringify(id)}:${updatedAt}`)}}`;
 }

@@ -1,3 +1,4 @@
+import { createSerialQueue } from '../db/createSerialQueue';
 import { getRetryDelay } from './backoff';
 
 /**
@@ -9,18 +10,12 @@ import { getRetryDelay } from './backoff';
  * @param {AbortSignal} options.signal Once aborted, no run starts and failures are ignored.
  */
 export function createRetryingTask({ operation, handleError, maxRetryDelayMs, signal }) {
-  let queueTail = Promise.resolve();
+  const queue = createSerialQueue();
   let queuedRun = null;
   let retryTimer = null;
   let failureCount = 0;
 
   signal.addEventListener('abort', () => clearTimeout(retryTimer));
-
-  function runExclusively(exclusiveOperation) {
-    const result = queueTail.then(exclusiveOperation);
-    queueTail = result.catch(() => {});
-    return result;
-  }
 
   async function runOnce() {
     queuedRun = null;
@@ -37,7 +32,7 @@ export function createRetryingTask({ operation, handleError, maxRetryDelayMs, si
   }
 
   function requestRun() {
-    queuedRun ??= runExclusively(runOnce);
+    queuedRun ??= queue.enqueue(runOnce);
     return queuedRun;
   }
 
@@ -45,7 +40,7 @@ export function createRetryingTask({ operation, handleError, maxRetryDelayMs, si
     /** Resolves after a run that starts after this call. Requests made during a run share one. */
     requestRun,
     /** Runs another operation between two runs, and returns its result. */
-    runExclusively,
-    waitUntilIdle: () => queueTail,
+    runExclusively: queue.enqueue,
+    waitUntilIdle: queue.waitUntilIdle,
   };
 }

@@ -1,4 +1,5 @@
-import { getSyncState, listPendingRecordsAfter, writePendingRecords } from '../db/syncRepository';
+import { writePendingRecords } from '../db/recordStore/writeRecords';
+import { getSyncState, listPendingRecordsAfter } from '../db/syncRepository';
 
 // Fields of `data` and of its child rows that the clock sets.
 const TIME_FIELDS = ['at', 'enteredAt', 'createdAt', 'sentAt'];

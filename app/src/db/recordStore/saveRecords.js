@@ -1,7 +1,7 @@
 import { getEntities } from './readRecords';
 import { RECORD_TYPES } from './recordTypes';
-import { JSON_LIST, replaceRows } from './sql';
-import { writeRecords } from './writeRecords';
+import { JSON_LIST } from './sql';
+import { writePendingRecords } from './writeRecords';
 
 async function getStoredTimestamps(db, type, entities) {
   const rows = await db.getAll(
@@ -27,9 +27,7 @@ export async function saveRecords(db, type, entities, { isAutomatic = false } = 
     const updatedAt = isAutomatic ? oldestTimestamp : Math.max(db.now, oldestTimestamp);
     return { type, id: entity.id, updatedAt, deleted: entity.deleted ?? false, data: entity };
   });
-  await writeRecords(db, records);
-  const pendingRows = records.map(({ id, updatedAt }) => [type, id, updatedAt]);
-  await replaceRows(db, 'pending_records', ['type', 'id', 'updated_at'], pendingRows);
+  await writePendingRecords(db, records);
   db.changes.hasPending = true;
 }
 

@@ -32,3 +32,10 @@ export async function writeRecords(db, records) {
     db.changes.types.add(type);
   }
 }
+
+/** Stores `records` with their own timestamps and queues them for sync. */
+export async function writePendingRecords(db, records) {
+  await writeRecords(db, records);
+  const rows = records.map(({ type, id, updatedAt }) => [type, id, updatedAt]);
+  await replaceRows(db, 'pending_records', ['type', 'id', 'updated_at'], rows);
+}
