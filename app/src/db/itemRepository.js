@@ -1,3 +1,4 @@
+import { hasRealPrice } from '../domain/itemDraft';
 import { getUnitCost, getUsualPackPrice } from '../domain/prices';
 import { removeNoise } from '../domain/rounding';
 import { sortByName } from '../domain/searchText';
@@ -58,8 +59,10 @@ export async function saveItem(db, { packPrice = null, openingStock = null, ...c
   const [storedItem] = changes.id ? await listPricedItems(db, [changes.id]) : [];
   const item = await saveRecord(db, 'item', { ...storedItem, ...changes });
 
-  // A new pack size alone keeps the price of the pack, so the price of a stem changes.
-  const isPackResized = storedItem?.price && storedItem.unitsPerPack !== item.unitsPerPack;
+  // A new pack size alone keeps the price of the pack, so the price of a stem changes. An estimate
+  // is left alone, since a manual entry would turn it into a price that the user never set.
+  const isPackResized =
+    storedItem && hasRealPrice(storedItem) && storedItem.unitsPerPack !== item.unitsPerPack;
   const newPackPrice =
     packPrice ?? (isPackResized ? removeNoise(getUsualPackPrice(storedItem)) : null);
   if (newPackPrice !== null) {

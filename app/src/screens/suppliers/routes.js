@@ -1,1 +1,7 @@
-export const suppliersRoutes = [];
+import { SupplierFormScreen } from './SupplierFormScreen';
+import { SuppliersScreen } from './SuppliersScreen';
+
+export const suppliersRoutes = [
+  { name: 'Suppliers', component: SuppliersScreen },
+  { name: 'SupplierForm', component: SupplierFormScreen },
+];

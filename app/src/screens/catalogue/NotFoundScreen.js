@@ -1,0 +1,19 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { EmptyPicture } from '../../artwork/EmptyPicture';
+import { EmptyState, Screen } from '../../components';
+
+export function NotFoundScreen({ title }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <Screen title={title}>
+      <EmptyState
+        picture={<EmptyPicture name="search" />}
+        message={t('errors.not_found')}
+        action={{ label: t('actions.close'), onPress: () => navigation.goBack() }}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,6 @@
+import { deleteItem } from '../../db/catalogue/itemUsage';
+import { useUndoableDelete } from './useUndoableDelete';
+
+export function useItemDeletion() {
+  return useUndoableDelete({ type: 'item', namespace: 'catalogue', writeDeletion: deleteItem });
+}

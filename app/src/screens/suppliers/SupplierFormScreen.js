@@ -1,0 +1,26 @@
+import { useTranslation } from 'react-i18next';
+
+import { QueryView } from '../../components';
+import { loadSupplierDetail } from '../../db/catalogue/supplierItems';
+import { useStoreQuery } from '../../hooks/useStoreQuery';
+import { NotFoundScreen } from '../catalogue/NotFoundScreen';
+import { SupplierForm } from './SupplierForm';
+
+export function SupplierFormScreen({ route }) {
+  const { t } = useTranslation('suppliers');
+  const id = route.params?.id;
+  // With no cache, the form never starts from the values of an earlier visit.
+  const query = useStoreQuery(['supplierDetail', id], (db) => loadSupplierDetail(db, id), {
+    enabled: Boolean(id),
+    gcTime: 0,
+  });
+
+  if (!id) return <SupplierForm />;
+  return (
+    <QueryView query={query} screenTitle={t('supplier')}>
+      {(detail) =>
+        detail ? <SupplierForm key={id} {...detail} /> : <NotFoundScreen title={t('supplier')} />
+      }
+    </QueryView>
+  );
+}
