@@ -10,10 +10,8 @@ import { NotFoundScreen } from './NotFoundScreen';
 export function ItemFormScreen({ route }) {
   const { t } = useTranslation('catalogue');
   const { id, initialValues } = route.params ?? {};
-  // With no cache, the form never starts from the values of an earlier visit.
   const query = useStoreQuery(['itemForm', id], (db) => getItem(db, id), {
     enabled: Boolean(id),
-    gcTime: 0,
   });
 
   if (!id) return <ItemForm initialValues={initialValues} />;

@@ -9,10 +9,8 @@ import { SupplierForm } from './SupplierForm';
 export function SupplierFormScreen({ route }) {
   const { t } = useTranslation('suppliers');
   const id = route.params?.id;
-  // With no cache, the form never starts from the values of an earlier visit.
   const query = useStoreQuery(['supplierDetail', id], (db) => loadSupplierDetail(db, id), {
     enabled: Boolean(id),
-    gcTime: 0,
   });
 
   if (!id) return <SupplierForm />;
