@@ -45,12 +45,12 @@ func runServer(ctx context.Context, isTest, shouldDropDatabase bool) (err error)
 	if err != nil {
 		return err
 	}
-	if err := provision.CreateIfMissing(ctx, settings.Database.URL); err != nil {
+	if err := provision.CreateIfMissing(ctx, settings.DatabaseURL); err != nil {
 		return fmt.Errorf("cannot open the database: start PostgreSQL, or set DATABASE_URL to its address (%q)", err.Error())
 	}
 	if shouldDropDatabase {
 		defer func() {
-			err = errors.Join(err, provision.Drop(context.WithoutCancel(ctx), settings.Database.URL))
+			err = errors.Join(err, provision.Drop(context.WithoutCancel(ctx), settings.DatabaseURL))
 			if environment["MEDIA_DIRECTORY"] == "" {
 				err = errors.Join(err, os.RemoveAll(settings.MediaDirectory))
 			}

@@ -83,8 +83,9 @@ func replaceGeneration(ctx context.Context, environment map[string]string) error
 	if err != nil {
 		return err
 	}
+	defer database.Close(db)
 	generationID, err := records.ReplaceGeneration(ctx, db)
-	if err := errors.Join(err, database.Close(db)); err != nil {
+	if err != nil {
 		return fmt.Errorf("replace generation: %w", err)
 	}
 	fmt.Println("generation id replaced with", generationID)

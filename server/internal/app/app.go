@@ -3,7 +3,6 @@ package app
 
 import (
 	"context"
-	"errors"
 	"fmt"
 	"log/slog"
 	"net/http"
@@ -58,7 +57,8 @@ func New(ctx context.Context, settings config.Server, dependencies Dependencies)
 	}
 	app, err := assembleApp(ctx, db, settings, dependencies)
 	if err != nil {
-		return nil, errors.Join(err, database.Close(db))
+		database.Close(db)
+		return nil, err
 	}
 	return app, nil
 }
@@ -72,7 +72,7 @@ func assembleApp(ctx context.Context, db *gorm.DB, settings config.Server, depen
 	if err != nil {
 		return nil, err
 	}
-	connection, err := database.ParseURL(settings.Database.URL)
+	connection, err := database.ParseURL(settings.DatabaseURL)
 	if err != nil {
 		return nil, err
 	}

@@ -36,7 +36,8 @@ func (a *App) Serve(ctx context.Context, listener net.Listener) error {
 	stop()
 	a.handlers.Hub.Close()
 	background.Wait()
-	return errors.Join(err, database.Close(a.handlers.DB))
+	database.Close(a.handlers.DB)
+	return err
 }
 
 func (a *App) serveHTTP(ctx context.Context, listener net.Listener) error {

@@ -6,6 +6,7 @@ import (
 	"fmt"
 	"log/slog"
 	"net/mail"
+	"reflect"
 	"slices"
 
 	"github.com/caarlos0/env/v11"
@@ -25,13 +26,13 @@ const (
 
 // Database holds the settings of the connection pool.
 type Database struct {
-	URL            string `env:"DATABASE_URL,notEmpty"`
+	DatabaseURL    string `env:"DATABASE_URL,notEmpty"`
 	MaxConnections int    `env:"DATABASE_MAX_CONNECTIONS" envDefault:"10"`
 }
 
 // Server holds the settings that the release entry and the dev entry share.
 type Server struct {
-	Database            Database
+	Database
 	Address             string     `env:"ADDRESS" envDefault:":8080"`
 	JWTSecret           string     `env:"JWT_SECRET,notEmpty"`
 	TrustedProxies      []string   `env:"TRUSTED_PROXIES"`
@@ -54,10 +55,19 @@ type SMTP struct {
 // Load reads one group of settings from environment and validates it.
 func Load[Settings interface{ validate() error }](environment map[string]string) (Settings, error) {
 	settings, err := env.ParseAsWithOptions[Settings](env.Options{Environment: environment})
+	if parseError, isParseError := errors.AsType[env.ParseError](err); isParseError {
+		return settings, fmt.Errorf("%s is invalid: %w", getVariableName[Settings](parseError.Name), parseError.Err)
+	}
 	if err != nil {
 		return settings, fmt.Errorf("read configuration: %w", err)
 	}
 	return settings, settings.validate()
+}
+
+// getVariableName returns the variable behind a field, which is all that env.ParseError names.
+func getVariableName[Settings any](fieldName string) string {
+	field, _ := reflect.TypeFor[Settings]().FieldByName(fieldName)
+	return field.Tag.Get("env")
 }
 
 func (d Database) validate() error {

@@ -45,7 +45,7 @@ func ParseURL(databaseURL string) (*pgx.ConnConfig, error) {
 
 // Open returns a connection pool on a database whose pending migrations it has applied.
 func Open(ctx context.Context, settings config.Database) (*gorm.DB, error) {
-	connection, err := ParseURL(settings.URL)
+	connection, err := ParseURL(settings.DatabaseURL)
 	if err != nil {
 		return nil, err
 	}
@@ -65,13 +65,12 @@ func Open(ctx context.Context, settings config.Database) (*gorm.DB, error) {
 	return db, nil
 }
 
-// Close closes the pool that Open returned.
-func Close(db *gorm.DB) error {
-	pool, err := db.DB()
-	if err != nil {
-		return err
+// Close closes the pool that Open returned. Closing fails only for a connection that PostgreSQL has
+// already dropped, which is no fault of the shutdown.
+func Close(db *gorm.DB) {
+	if pool, err := db.DB(); err == nil {
+		_ = pool.Close()
 	}
-	return pool.Close()
 }
 
 // migrate holds an advisory lock, so that replicas can start together.

@@ -38,7 +38,7 @@ func (s SMTPSender) Send(ctx context.Context, message Message) error {
 		return fmt.Errorf("connect to relay: %w", err)
 	}
 	// This interrupts a stalled exchange at the timeout, and closes the connection on return.
-	context.AfterFunc(ctx, func() { connection.Close() })
+	context.AfterFunc(ctx, func() { _ = connection.Close() })
 
 	client, err := s.openSession(connection)
 	if err != nil {

@@ -1,0 +1,80 @@
+package schema
+
+import (
+	"maps"
+	"slices"
+	"strings"
+	"testing"
+
+	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
+
+	"github.com/getkin/kin-openapi/openapi3"
+
+	"marguerite/server/api"
+)
+
+func createValidator(t *testing.T) *Validator {
+	t.Helper()
+	validator, err := NewValidator()
+	require.NoError(t, err)
+	return validator
+}
+
+func TestContractIsValidOpenAPI(t *testing.T) {
+	contract, err := openapi3.NewLoader().LoadFromData(api.Specification)
+
+	require.NoError(t, err)
+	assert.NoError(t, contract.Validate(t.Context()))
+}
+
+func TestEveryRecordTypeHasAClosedSchemaWithAllFieldsRequired(t *testing.T) {
+	schemas := createValidator(t).schemas
+
+	for _, value := range schemas["RecordType"].Value.Enum {
+		recordType := value.(string)
+		reference := schemas[strings.ToUpper(recordType[:1])+recordType[1:]]
+
+		require.NotNil(t, reference, recordType)
+		assert.False(t, *reference.Value.AdditionalProperties.Has, recordType)
+		assert.ElementsMatch(t, slices.Collect(maps.Keys(reference.Value.Properties)), reference.Value.Required, recordType)
+	}
+}
+
+func TestErrorNamesTheFieldAndNotItsValue(t *testing.T) {
+	document := `{"supplierId":null,"status":"draft","lines":[{"itemId":"private","qty":1}],"createdAt":0,"sentAt":null,"eventId":null}`
+
+	_, err := createValidator(t).Parse("Order", []byte(document))
+
+	require.ErrorContains(t, err, "Order/lines/0/itemId")
+	assert.NotContains(t, err.Error(), "private")
+}
+
+func TestNullCharacterIsToldApartFromAnEscapedBackslash(t *testing.T) {
+	assert.True(t, containsNullCharacter([]byte(`"\u0000"`)))
+	assert.False(t, containsNullCharacter([]byte(`"\\u0000"`)))
+	assert.True(t, containsNullCharacter([]byte(`"\\\u0000"`)))
+}
+
+func TestUUIDMustBeCanonical(t *testing.T) {
+	const id = "abcdef00-0000-4000-8000-000000000000"
+
+	require.NoError(t, validateUUID(id))
+	for _, invalid := range []string{"", strings.ToUpper(id), strings.ReplaceAll(id, "-", ""), "{" + id + "}", "g" + id[1:]} {
+		assert.Error(t, validateUUID(invalid), invalid)
+	}
+}
+
+func TestDateMustBeOnTheCalendar(t *testing.T) {
+	require.NoError(t, validateDate("2028-02-29"))
+	for _, invalid := range []string{"2027-02-29", "2027-1-5", "2027-01-05T00:00:00Z"} {
+		assert.Error(t, validateDate(invalid), invalid)
+	}
+}
+
+func TestEmailMustBeOneBareAddress(t *testing.T) {
+	require.NoError(t, validateEmail(" Elise+shop@Example.com "))
+	for _, invalid := range []string{"elise", "Elise <a@example.com>", "a@example.com, b@example.com", "a@example.com\r\nBcc: b@example.com"} {
+		assert.Error(t, validateEmail(invalid), invalid)
+	}
+}
