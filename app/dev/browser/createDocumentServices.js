@@ -4,18 +4,35 @@ import { chooseFiles } from './chooseFiles';
 async function pickDocument() {
   const [file] = await chooseFiles();
   if (!file) return null;
-  const readBytes = async () => new Uint8Array(await file.arrayBuffer());
-  return { name: file.name, size: file.size, readBytes };
+  return {
+    name: file.name,
+    size: file.size,
+    readBytes: async () => new Uint8Array(await file.arrayBuffer()),
+  };
+}
+
+async function readBytes(uri) {
+  const response = await fetch(uri);
+  return new Uint8Array(await response.arrayBuffer());
 }
 
 /** Sharing downloads the file. A browser cannot create a PDF, so `x.pdf` arrives as `x.pdf.html`. */
 export function createDocumentServices() {
   const fileNamesByUri = new Map();
 
-  async function writeTemporaryFile({ name, content }) {
-    const uri = URL.createObjectURL(new Blob([content]));
+  function createFileUri(name, parts) {
+    const uri = URL.createObjectURL(new Blob(parts));
     fileNamesByUri.set(uri, sanitizeFileName(name));
     return uri;
+  }
+
+  async function writeTemporaryFile({ name, content }) {
+    return createFileUri(name, [content]);
+  }
+
+  function createTemporaryFileWriter(name) {
+    const parts = [];
+    return { append: async (bytes) => parts.push(bytes), finish: () => createFileUri(name, parts) };
   }
 
   async function removeTemporaryFiles() {
@@ -39,7 +56,13 @@ export function createDocumentServices() {
   }
 
   return {
-    files: { pickDocument, writeTemporaryFile, removeTemporaryFiles },
+    files: {
+      pickDocument,
+      readBytes,
+      writeTemporaryFile,
+      createTemporaryFileWriter,
+      removeTemporaryFiles,
+    },
     printer: { createPdf },
     sharing: { shareFile, shareText },
   };

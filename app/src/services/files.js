@@ -24,5 +24,19 @@ export const files = {
     return file.uri;
   },
 
+  /**
+   * Starts an empty temporary file, for content that is too large to hold in memory.
+   * @returns {{append: (bytes: Uint8Array) => Promise<void>, finish: () => string}} `finish`
+   *   returns the file's URI.
+   */
+  createTemporaryFileWriter(name) {
+    const file = prepareTemporaryFile(name);
+    file.create({ overwrite: true });
+    return { append: (bytes) => file.write(bytes, { append: true }), finish: () => file.uri };
+  },
+
+  /** @returns {Promise<Uint8Array>} The content of the local file at `uri`. */
+  readBytes: (uri) => new File(uri).bytes(),
+
   removeTemporaryFiles,
 };

@@ -11,6 +11,16 @@ test('writes a temporary file under the given name', async () => {
   expect(await new File(uri).text()).toBe('a;b');
 });
 
+test('writes a temporary file in parts, in place of an earlier one', async () => {
+  await files.writeTemporaryFile({ name: 'data.zip', content: Uint8Array.of(9) });
+  const writer = files.createTemporaryFileWriter('data.zip');
+
+  await writer.append(Uint8Array.of(1, 2));
+  await writer.append(Uint8Array.of(3));
+
+  expect([...(await files.readBytes(writer.finish()))]).toEqual([1, 2, 3]);
+});
+
 test('removes the temporary files', async () => {
   const uri = await files.writeTemporaryFile({ name: 'journal.csv', content: 'a;b' });
 

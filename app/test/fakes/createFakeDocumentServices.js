@@ -10,14 +10,22 @@ export function createFakeDocumentServices() {
   const sharedTexts = [];
   let pickedDocument = null;
 
-  async function writeTemporaryFile({ name, content }) {
+  function storeFile({ name, content }) {
     const uri = `file:///cache/${encodeURIComponent(name)}`;
     filesByUri.set(uri, { name, content });
     return uri;
   }
 
+  function createTemporaryFileWriter(name) {
+    const parts = [];
+    return {
+      append: async (bytes) => parts.push(bytes),
+      finish: () => storeFile({ name, content: Buffer.concat(parts) }),
+    };
+  }
+
   async function createPdf({ html, fileName }) {
-    const uri = await writeTemporaryFile({ name: fileName, content: html });
+    const uri = storeFile({ name: fileName, content: html });
     printedDocuments.push({ html, fileName, uri });
     return uri;
   }
@@ -31,7 +39,10 @@ export function createFakeDocumentServices() {
   return {
     files: {
       pickDocument,
-      writeTemporaryFile,
+      writeTemporaryFile: async (options) => storeFile(options),
+      createTemporaryFileWriter,
+      // The fake image store returns data URIs.
+      readBytes: async (uri) => Buffer.from(uri.split(',')[1], 'base64'),
       removeTemporaryFiles: async () => filesByUri.clear(),
       listTemporaryFiles: () => [...filesByUri.values()],
       setPickedDocument(document) {

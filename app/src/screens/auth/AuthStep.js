@@ -2,13 +2,14 @@ import { StyleSheet, View } from 'react-native';
 import { AppText, Banner, Button, Screen } from '../../components';
 import { Spacing } from '../../constants/theme';
 
-/** The layout of the screens behind Welcome. `form` comes from `useAuthForm`. */
+/** The layout of a form that is sent to the server. `form` comes from `useAuthForm`. */
 export function AuthStep({
   picture,
   heading,
   intro,
   form,
   submitLabel,
+  submitVariant,
   secondaryAction,
   children,
 }) {
@@ -26,7 +27,12 @@ export function AuthStep({
       {children}
       {form.errorMessage && <Banner tone="error" message={form.errorMessage} />}
       <View style={styles.actions}>
-        <Button label={submitLabel} isLoading={form.isPending} onPress={form.submit} />
+        <Button
+          variant={submitVariant}
+          label={submitLabel}
+          isLoading={form.isPending}
+          onPress={form.submit}
+        />
         {secondaryAction && <Button variant="text" {...secondaryAction} />}
       </View>
     </Screen>

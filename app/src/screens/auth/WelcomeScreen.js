@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import fieldLimits from '../../api/fieldLimits.json';
 import { WelcomeBouquet } from '../../artwork/WelcomeBouquet';
-import { AppText, Banner, Button, Screen, TextField, TextLink } from '../../components';
+import { AppText, Banner, Button, Screen, TextLink } from '../../components';
 import { Spacing } from '../../constants/theme';
 import { useAuth } from '../../context/AuthContext';
 import { EmailField } from './EmailField';
+import { PasswordField } from './PasswordField';
 import { useAuthForm } from './useAuthForm';
 
 const MAX_BOUQUET_SIZE = 240;
@@ -36,14 +36,9 @@ export function WelcomeScreen({ navigation }) {
       </View>
       {expiredEmail && <Banner tone="warning" message={t('welcome.sessionEnded')} />}
       <EmailField control={form.control} onNext={() => form.setFocus('password')} />
-      <TextField
+      <PasswordField
         control={form.control}
-        name="password"
-        type="password"
-        icon="lock-closed-outline"
         label={t('fields.password')}
-        limits={fieldLimits.SignInRequest.password}
-        isRequired
         returnKeyType="go"
         onSubmitEditing={form.submit}
       />

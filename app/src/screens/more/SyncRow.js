@@ -1,11 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { ListRow } from '../../components';
-import { useSyncStatus } from '../../context/SyncContext';
-import { summarizeSyncStatus } from './summarizeSyncStatus';
+import { useSyncSummary } from '../sync/useSyncSummary';
 
 export function SyncRow({ onPress }) {
   const { t } = useTranslation('more');
-  const { key, count, icon, tone } = summarizeSyncStatus(useSyncStatus());
+  const { key, count, icon, tone } = useSyncSummary();
 
   return (
     <ListRow

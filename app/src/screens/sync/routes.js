@@ -1,1 +1,3 @@
-export const syncRoutes = [];
+import { SyncStatusScreen } from './SyncStatusScreen';
+
+export const syncRoutes = [{ name: 'SyncStatus', component: SyncStatusScreen }];

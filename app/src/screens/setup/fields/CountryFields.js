@@ -37,7 +37,6 @@ export function CountryFields() {
         control={control}
         name="country"
         label={t('country.label')}
-        icon="earth-outline"
         options={options.countries}
         onValueChange={applySuggestions}
         isRequired
@@ -46,7 +45,6 @@ export function CountryFields() {
         control={control}
         name="currency"
         label={t('country.currency')}
-        icon="cash-outline"
         hint={t('country.currencyHint', { example: format.money(EXAMPLE_PRICE) })}
         options={options.currencies}
         isRequired

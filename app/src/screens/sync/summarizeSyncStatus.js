@@ -1,6 +1,7 @@
 /**
  * Picks the one fact that matters most in a SyncStatus.
- * @returns {{key: string, count?: number, icon: string, tone: string}} `key` is under `more:sync`.
+ * @returns {{key: string, count?: number, icon: string, tone: string}} `key` is under `more:sync`
+ *   and `sync:states`.
  */
 export function summarizeSyncStatus({ state, pendingCount, rejectedCount }) {
   if (state === 'updateRequired') return { key: state, icon: 'arrow-up-circle', tone: 'error' };

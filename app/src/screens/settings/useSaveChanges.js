@@ -1,0 +1,25 @@
+import { useErrorMessage } from '../../hooks/useErrorMessage';
+import { useStoreMutation } from '../../hooks/useStoreMutation';
+import { useToast } from '../../hooks/useToast';
+import { useUnsavedChangesGuard } from '../../hooks/useUnsavedChangesGuard';
+
+/**
+ * Guards an edit form, and returns `saveChanges(changes)`, which calls `write(db, changes)` and
+ * goes back. Empty `changes` write nothing; a failure keeps the form open.
+ */
+export function useSaveChanges({ write, isDirty, successMessage }) {
+  const toast = useToast();
+  const getErrorMessage = useErrorMessage();
+  const mutation = useStoreMutation(write);
+  const leaveScreen = useUnsavedChangesGuard(isDirty);
+
+  return async function saveChanges(changes) {
+    try {
+      if (Object.keys(changes).length > 0) await mutation.mutateAsync(changes);
+      toast.success(successMessage);
+      leaveScreen();
+    } catch (error) {
+      toast.error(getErrorMessage(error));
+    }
+  };
+}

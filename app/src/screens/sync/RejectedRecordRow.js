@@ -1,0 +1,83 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { ListRow } from '../../components';
+import { useDialog } from '../../context/DialogContext';
+import { useSyncEngine } from '../../context/SyncContext';
+import { useErrorMessage } from '../../hooks/useErrorMessage';
+import { useFormat } from '../../hooks/useFormat';
+import { useToast } from '../../hooks/useToast';
+
+/** The routes that take a record's `id`, and from which it can be corrected. */
+const ROUTE_NAMES_BY_TYPE = {
+  composition: 'CompositionEditor',
+  event: 'EventDetail',
+  fixedCost: 'FixedCostForm',
+  item: 'ItemForm',
+  purchase: 'PurchaseDetail',
+  sale: 'SaleForm',
+  supplier: 'SupplierForm',
+};
+
+function getRecordName({ name, label, rawName, description, invoiceNumber }) {
+  return name || label || rawName || description || invoiceNumber;
+}
+
+export function RejectedRecordRow({ record }) {
+  const { t } = useTranslation('sync');
+  const format = useFormat();
+  const navigation = useNavigation();
+  const syncEngine = useSyncEngine();
+  const { confirm, showActions } = useDialog();
+  const toast = useToast();
+  const getErrorMessage = useErrorMessage('sync');
+  const { type, id } = record;
+  const typeLabel = t(`types.${type}`);
+  const title = getRecordName(record.data) || typeLabel;
+
+  async function retryRecord() {
+    await syncEngine.retryRejectedRecord({ type, id });
+    const rejectedRecords = await syncEngine.listRejectedRecords();
+    if (rejectedRecords.some((other) => other.id === id)) toast.error(t('rejected.again'));
+  }
+
+  async function discardRecord() {
+    const isConfirmed = await confirm({
+      title: t('rejected.discardTitle'),
+      message: t('rejected.discardMessage', { name: title }),
+      confirmLabel: t('rejected.discardConfirm'),
+      isDestructive: true,
+    });
+    if (isConfirmed) await syncEngine.discardRejectedRecord({ type, id });
+  }
+
+  function openActions() {
+    const routeName = !record.deleted && ROUTE_NAMES_BY_TYPE[type];
+    const actions = [
+      routeName && {
+        label: t('rejected.correct'),
+        icon: 'create-outline',
+        onPress: () => navigation.navigate(routeName, { id }),
+      },
+      { label: t('rejected.retry'), icon: 'refresh', onPress: retryRecord },
+      {
+        label: t('rejected.discard'),
+        icon: 'trash-outline',
+        isDestructive: true,
+        onPress: discardRecord,
+      },
+    ].filter(Boolean);
+    showActions({ title, actions }).catch((error) => toast.error(getErrorMessage(error)));
+  }
+
+  return (
+    <ListRow
+      icon="alert-circle"
+      iconTone="error"
+      title={title}
+      subtitle={[title !== typeLabel && typeLabel, format.dateTime(record.updatedAt)]
+        .filter(Boolean)
+        .join(' · ')}
+      onPress={openActions}
+    />
+  );
+}
