@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { unavailableBilling } from '../src/services/unavailableBilling';
+import { createFakeBilling } from '../dev/fakeBilling';
 import { createFakeImageStore } from './fakeImageStore';
 import { createFakeTextReader } from './fakeTextReader';
 import { createFakeDatabases } from './fakes/createFakeDatabases';
@@ -15,7 +15,7 @@ export function createTestServices({ server, clock, language = 'en' }) {
   const { files, printer, sharing } = createFakeDocumentServices();
 
   return {
-    billing: unavailableBilling,
+    billing: createFakeBilling(clock),
     clock,
     createId: () => randomUUID(),
     databases: createFakeDatabases(),

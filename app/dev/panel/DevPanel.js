@@ -1,12 +1,13 @@
 import { useState } from 'react';
 import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { Colors, Radius, Spacing } from '../../src/constants/theme';
+import { BillingSection } from './BillingSection';
 import { DemoSection } from './DemoSection';
 import { PanelButton } from './PanelButton';
 import { ServerSection } from './ServerSection';
 
 /** Each section receives `{services, sessionManager, apiUrl, onClose}`. */
-const SECTIONS = [DemoSection, ServerSection];
+const SECTIONS = [DemoSection, BillingSection, ServerSection];
 
 export function DevPanel(props) {
   const [isOpen, setIsOpen] = useState(false);

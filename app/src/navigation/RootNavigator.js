@@ -4,6 +4,7 @@ import { DialogProvider } from '../context/DialogContext';
 import { StoreProvider } from '../context/StoreContext';
 import { SyncProvider } from '../context/SyncContext';
 import { LoadingScreen } from '../screens/auth/LoadingScreen';
+import { EntitlementProvider } from '../screens/premium/EntitlementProvider';
 import { AuthNavigator } from './AuthNavigator';
 import { FirstDownloadGate } from './FirstDownloadGate';
 import { ShopNavigator } from './ShopNavigator';
@@ -21,7 +22,9 @@ export function RootNavigator({ navigationRef }) {
       <SyncProvider syncEngine={shop.syncEngine}>
         <DialogProvider>
           <FirstDownloadGate isSkipped={shop.isCreatedOnDevice}>
-            <ShopNavigator navigationRef={navigationRef} />
+            <EntitlementProvider>
+              <ShopNavigator navigationRef={navigationRef} />
+            </EntitlementProvider>
           </FirstDownloadGate>
         </DialogProvider>
       </SyncProvider>

@@ -1,6 +1,6 @@
 import { unavailableBilling } from './unavailableBilling';
 
-test.each(['getEntitlement', 'startTrial', 'purchase', 'restore'])(
+test.each(['getPlans', 'getEntitlement', 'startTrial', 'purchase', 'restore'])(
   '%s fails with billing_unavailable',
   async (method) => {
     await expect(unavailableBilling[method]()).rejects.toMatchObject({

@@ -1,1 +1,3 @@
-export const premiumRoutes = [];
+import { PaywallScreen } from './PaywallScreen';
+
+export const premiumRoutes = [{ name: 'Paywall', component: PaywallScreen }];
