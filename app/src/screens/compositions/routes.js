@@ -1,1 +1,5 @@
-export const compositionsRoutes = [];
+import { CompositionEditorScreen } from './CompositionEditorScreen';
+
+export const compositionsRoutes = [
+  { name: 'CompositionEditor', component: CompositionEditorScreen },
+];

@@ -1,0 +1,46 @@
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import fieldLimits from '../../api/fieldLimits.json';
+import { Columns, NumberField } from '../../components';
+import { getVatRate } from '../../domain/tax';
+import { useFormat } from '../../hooks/useFormat';
+import { toOwnPrices } from './compositionFormValues';
+
+/** The own price with and before tax: typing either one fills in the other. */
+export function OwnPriceFields({ editor: { form, values, composition, costing } }) {
+  const { t } = useTranslation('compositions');
+  const format = useFormat();
+  const { settings } = costing;
+
+  const derivedName = values.priceBasis === 'ownPriceTTC' ? 'ownPriceHT' : 'ownPriceTTC';
+  const vatRate = getVatRate(settings, composition.vatRate);
+  const derivedPrice = toOwnPrices(composition.priceOverrideHT, vatRate)[derivedName];
+
+  useEffect(() => {
+    form.setValue(derivedName, derivedPrice);
+    form.clearErrors(derivedName);
+  }, [form, derivedName, derivedPrice]);
+
+  function renderField(name, label) {
+    return (
+      <NumberField
+        control={form.control}
+        name={name}
+        label={label}
+        limits={fieldLimits.Composition.priceOverrideHT}
+        isRequired
+        isMoney
+        onValueChange={() => form.setValue('priceBasis', name)}
+      />
+    );
+  }
+
+  if (!settings.isVatRegistered) return renderField('ownPriceTTC', t('ownPrice.untaxed'));
+  return (
+    <Columns>
+      {renderField('ownPriceTTC', t('ownPrice.withTax', { tax: format.taxName }))}
+      {renderField('ownPriceHT', t('ownPrice.beforeTax', { tax: format.taxName }))}
+    </Columns>
+  );
+}

@@ -1,0 +1,31 @@
+/**
+ * Returns a priced line's cost as ListRow's `subtitle` and `subtitleTone`.
+ * @param {import('../../domain/compositionLines').PricedLine} line
+ */
+export function describeLineCost({ t, format }, line) {
+  const { item, subComposition, unitPricing } = line;
+  if (!unitPricing) return { subtitle: t('line.cycle'), subtitleTone: 'error' };
+  if (!item && !subComposition) return { subtitle: t('line.waiting'), subtitleTone: 'warning' };
+  if (item && !item.price) return { subtitle: t('line.noPrice'), subtitleTone: 'warning' };
+
+  const isUnconfirmed = unitPricing.hasEstimate || unitPricing.hasMissingPrice;
+  const parts = [
+    (item ?? subComposition).deleted && t('line.deleted'),
+    subComposition
+      ? t(`kinds.${subComposition.kind}`)
+      : t('line.unitCost', { cost: format.unitPrice(unitPricing.materialCost) }),
+    format.money(line.materialCost),
+    isUnconfirmed && t(unitPricing.hasMissingPrice ? 'line.incomplete' : 'line.estimate'),
+  ];
+  return {
+    subtitle: parts.filter(Boolean).join(' · '),
+    subtitleTone: isUnconfirmed ? 'warning' : 'muted',
+  };
+}
+
+/** Returns how many more units of the line fit the budget, as text, or null if that is unknown. */
+export function describeFittingUnits(t, budget, { unitPricing }) {
+  const count = budget && unitPricing && budget.countFittingUnits(unitPricing);
+  if (count === null) return null;
+  return count === 0 ? t('budget.noneFits') : t('budget.fits', { count });
+}
