@@ -1,5 +1,5 @@
 import { removeNoise } from '../domain/rounding';
-import { saveRecord, saveRecords } from './recordStore/saveRecords';
+import { deleteRecords, restoreRecords, saveRecord, saveRecords } from './recordStore/saveRecords';
 import { JSON_LIST } from './recordStore/sql';
 
 /**
@@ -33,19 +33,29 @@ export function saveAdjustment(db, adjustment) {
 /**
  * Saves counts and returns their ids. A count's `delta` records the difference that it found, for
  * the item's history only: stock restarts from `countedQty`.
- * @param {{itemId: string, countedQty: number}[]} counts
+ * @param {{itemId: string, countedQty: number, at?: number, expectedQty?: number}[]} counts A count
+ *   made earlier than it is saved gives its time as `at`, and the stock then as `expectedQty`.
  */
 export async function saveCounts(db, counts) {
   const itemIds = counts.map((count) => count.itemId);
   const levels = await getStockLevels(db, itemIds);
-  const moves = counts.map(({ itemId, countedQty }) => ({
+  const moves = counts.map(({ itemId, countedQty, at = db.now, expectedQty }) => ({
     id: db.createId(),
     itemId,
     countedQty,
-    delta: removeNoise(countedQty - levels.get(itemId).stockQty),
+    delta: removeNoise(countedQty - (expectedQty ?? levels.get(itemId).stockQty)),
     reason: 'count',
-    at: db.now,
+    at,
   }));
   await saveRecords(db, 'stockMove', moves);
   return moves.map((move) => move.id);
+}
+
+/** @param {string[]} ids Of adjustments and counts. Other moves belong to their sale or purchase. */
+export function deleteMoves(db, ids) {
+  return deleteRecords(db, 'stockMove', ids);
+}
+
+export function restoreMoves(db, ids) {
+  return restoreRecords(db, 'stockMove', ids);
 }

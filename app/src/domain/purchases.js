@@ -16,3 +16,13 @@ export function getPurchaseTotal({ lines, surcharges }) {
   const linesTotal = sumBy(lines, (line) => roundMoney(getLineTotal(line)));
   return roundMoney(linesTotal + sumBy(surcharges, (surcharge) => surcharge.amount));
 }
+
+/** The price of one stem or piece of a purchase line. */
+export function getLineUnitPrice(line) {
+  return line.unitPriceHT / line.unitsPerPack;
+}
+
+/** The key under `units` of an item's pack: stems come in bunches. */
+export function getPackUnit(item) {
+  return item.unit === 'stem' ? 'bunch' : 'pack';
+}

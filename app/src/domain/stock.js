@@ -1,4 +1,5 @@
 import { parseDate, toDateString } from './calendar';
+import { removeNoise } from './rounding';
 
 const NOON_HOUR = 12;
 
@@ -16,4 +17,37 @@ export function getStockStatus({ stockQty, threshold }) {
 
 export function isLowStock(item) {
   return !item.deleted && item.stockQty < item.threshold;
+}
+
+function getUrgencyRank(item) {
+  const isUnused = item.stockQty === 0 && item.targetLevel === 0;
+  return isUnused ? 3 : ['negative', 'low', 'ok'].indexOf(getStockStatus(item));
+}
+
+/** Returns a stable copy: negative stock, low stock, the rest, then items with no stock or target. */
+export function sortByUrgency(items) {
+  return [...items].sort((left, right) => getUrgencyRank(left) - getUrgencyRank(right));
+}
+
+/** Returns the stock and the threshold as shares of the target level, or null with no target. */
+export function getLevelRatios({ stockQty, threshold, targetLevel }) {
+  if (targetLevel <= 0) return null;
+  return { ratio: stockQty / targetLevel, markerRatio: threshold / targetLevel };
+}
+
+export const ADJUSTMENT_CAUSES = [
+  'discarded',
+  'damagedOnDelivery',
+  'shortDelivery',
+  'ownUse',
+  'other',
+];
+
+/**
+ * Returns the stock that an adjustment leaves.
+ * @param {{mode: 'remove' | 'add' | 'count', qty: number}} adjustment
+ */
+export function getAdjustedQty(stockQty, { mode, qty }) {
+  if (mode === 'count') return qty;
+  return removeNoise(mode === 'add' ? stockQty + qty : stockQty - qty);
 }

@@ -1,0 +1,31 @@
+import { useStore } from '../context/StoreContext';
+import { useErrorMessage } from './useErrorMessage';
+import { useToast } from './useToast';
+
+/**
+ * Returns `writeWithUndo({ write, undo, message })`. It runs `write(db)`, shows `message` in a toast
+ * whose Undo runs `undo(db, result)`, and resolves to whether `write` succeeded. A failure of either
+ * is shown with the error texts of `namespace`.
+ */
+export function useUndoableWrite(namespace) {
+  const store = useStore();
+  const toast = useToast();
+  const getErrorMessage = useErrorMessage(namespace);
+
+  function showError(error) {
+    toast.error(getErrorMessage(error));
+  }
+
+  return async function writeWithUndo({ write, undo, message }) {
+    try {
+      const result = await store.write(write);
+      toast.success(message, {
+        onUndo: () => store.write((db) => undo(db, result)).catch(showError),
+      });
+      return true;
+    } catch (error) {
+      showError(error);
+      return false;
+    }
+  };
+}

@@ -1,0 +1,55 @@
+import { useTranslation } from 'react-i18next';
+
+import { ItemPicture } from '../../artwork/ItemPicture';
+import { Badge, ListRow } from '../../components';
+import { getUnitPrice } from '../../domain/prices';
+import {
+  getLineTotal,
+  getLineUnitCount,
+  getLineUnitPrice,
+  getPackUnit,
+} from '../../domain/purchases';
+import { useFormat } from '../../hooks/useFormat';
+import { PriceChangeBadge } from './PriceChangeBadge';
+
+/**
+ * @param {object} props
+ * @param {object} props.line Its `unitPriceHT` is null until a price is typed.
+ * @param {object} props.item
+ * @param {import('../../domain/prices').PriceEntry | null} [props.previousPrice] A real one adds the
+ *   change as a badge.
+ */
+export function PurchaseLineRow({ line, item, previousPrice, onPress }) {
+  const { t } = useTranslation('purchases');
+  const format = useFormat();
+  const packs = format.quantity(line.qty, getPackUnit(item));
+  const units = format.quantity(getLineUnitCount(line), item.unit);
+  const quantities = line.unitsPerPack === 1 ? units : `${units} · ${packs}`;
+  const rowProps = {
+    leading: <ItemPicture shape={item.shape} color={item.color} />,
+    title: item.name,
+    isStruckThrough: item.deleted,
+    onPress,
+  };
+
+  if (line.unitPriceHT === null) {
+    const badge = <Badge tone="warning" label={t('line.priceMissing')} />;
+    return <ListRow {...rowProps} subtitle={quantities} trailing={badge} />;
+  }
+  const isComparable = previousPrice && previousPrice.source !== 'estimate';
+  return (
+    <ListRow
+      {...rowProps}
+      subtitle={`${quantities} × ${format.unitPrice(line.unitPriceHT)}`}
+      value={format.money(getLineTotal(line))}
+      trailing={
+        isComparable && (
+          <PriceChangeBadge
+            previousPrice={getUnitPrice(previousPrice)}
+            price={getLineUnitPrice(line)}
+          />
+        )
+      }
+    />
+  );
+}
