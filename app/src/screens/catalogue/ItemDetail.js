@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { AppText, Banner, Button, Card, CardList, Screen, SectionHeader } from '../../components';
 import { hasRealPrice } from '../../domain/itemDraft';
+import { PremiumGate } from '../premium/PremiumGate';
 import { ItemCostCard } from './ItemCostCard';
 import { ItemFactsCard } from './ItemFactsCard';
 import { PriceHistoryCard } from './PriceHistoryCard';
@@ -31,7 +32,9 @@ export function ItemDetail({ item, supplier, isInSeason, priceTrend, usages }) {
       )}
       <ItemCostCard item={item} />
       {!item.deleted && !hasRealPrice(item) && <PricePrompt item={item} />}
-      <PriceHistoryCard unit={item.unit} {...priceTrend} />
+      <PremiumGate feature="priceHistory">
+        <PriceHistoryCard unit={item.unit} {...priceTrend} />
+      </PremiumGate>
       <ItemFactsCard item={item} supplier={supplier} isInSeason={isInSeason} />
       <SectionHeader title={t('detail.usedIn')} />
     </>

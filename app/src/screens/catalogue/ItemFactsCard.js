@@ -22,12 +22,14 @@ export function ItemFactsCard({ item, supplier, isInSeason }) {
     <RowCard>
       <ListRow
         icon="storefront-outline"
+        iconTone="primary"
         title={supplier?.name ?? t('suppliers:none')}
         subtitle={t('suppliers:supplier')}
         onPress={supplier && (() => navigation.navigate('SupplierForm', { id: supplier.id }))}
       />
       <ListRow
         icon="calendar-outline"
+        iconTone="good"
         title={
           ranges.length > 0
             ? capitalize(ranges.map(describeRange).join(', '))

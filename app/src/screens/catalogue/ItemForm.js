@@ -1,15 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import {
-  Banner,
-  Button,
-  ChoiceField,
-  FieldFrame,
-  Screen,
-  SectionHeader,
-  SegmentedControl,
-} from '../../components';
+import { Banner, Button, ChoiceField, Screen, SectionHeader } from '../../components';
 import { hasEstimatedPrice, toDraft } from '../../domain/itemDraft';
 import { useUnsavedChangesGuard } from '../../hooks/useUnsavedChangesGuard';
 import { ItemFormFooter } from './ItemFormFooter';
@@ -20,8 +12,6 @@ import { SeasonInput } from './SeasonInput';
 import { useItemDeletion } from './useItemDeletion';
 import { useItemForm } from './useItemForm';
 import { useItemSave } from './useItemSave';
-
-const UNITS = ['stem', 'piece'];
 
 /** Edits `item`, or creates one from `initialValues` and then opens it. */
 export function ItemForm({ item, initialValues }) {
@@ -73,16 +63,6 @@ export function ItemForm({ item, initialValues }) {
         isPriceRequired={Boolean(item) && defaultValues.packPrice !== null}
       />
       <SectionHeader title={t('form.stockSection')} />
-      <FieldFrame label={t('form.unit')}>
-        <ChoiceField
-          input={SegmentedControl}
-          control={control}
-          name="unit"
-          label={t('form.unit')}
-          options={UNITS.map((value) => ({ value, label: t(`form.units.${value}`) }))}
-          onValueChange={() => form.markEdited('unit')}
-        />
-      </FieldFrame>
       <ItemStockFields form={form} hasOpeningStock={!item} />
       <SectionHeader title={t('form.seasonSection')} />
       <ChoiceField input={SeasonInput} control={control} name="seasonMonths" />

@@ -2,11 +2,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import fieldLimits from '../../api/fieldLimits.json';
-import { ChipRow, ChoiceField, FieldFrame, Row, TextField } from '../../components';
+import { Columns, Row, SelectField, TextField } from '../../components';
 import { ITEM_CATEGORIES } from '../../domain/itemDraft';
 import { ArtworkField } from './ArtworkField';
 
-/** The picture, name and category of an item. `form` comes from `useItemForm`. */
+const UNITS = ['stem', 'piece'];
+
+/** The picture, name, category and unit of an item. `form` comes from `useItemForm`. */
 export function ItemIdentityFields({ form, autoFocus }) {
   const { t } = useTranslation('catalogue');
   return (
@@ -25,16 +27,22 @@ export function ItemIdentityFields({ form, autoFocus }) {
           onNext={() => form.setFocus('unitsPerPack')}
         />
       </Row>
-      <FieldFrame label={t('form.category')}>
-        <ChoiceField
-          input={ChipRow}
+      <Columns>
+        <SelectField
           control={form.control}
           name="category"
+          label={t('form.category')}
           options={ITEM_CATEGORIES.map((value) => ({ value, label: t(`category.${value}`) }))}
           onValueChange={form.applyCategoryDefaults}
-          isWrapping
         />
-      </FieldFrame>
+        <SelectField
+          control={form.control}
+          name="unit"
+          label={t('form.unit')}
+          options={UNITS.map((value) => ({ value, label: t(`form.units.${value}`) }))}
+          onValueChange={() => form.markEdited('unit')}
+        />
+      </Columns>
     </>
   );
 }

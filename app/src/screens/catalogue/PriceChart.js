@@ -9,6 +9,7 @@ import { useFormat } from '../../hooks/useFormat';
 
 const CHART_HEIGHT = 160;
 const LABEL_GAP = 28;
+const PRICE_PADDING = 0.02;
 
 const CHART_THEME = {
   background: Colors.card,
@@ -22,6 +23,13 @@ const CHART_THEME = {
 };
 
 const SERIES = [{ yKey: 'unitPrice', strokeWidth: 2.5, area: true }];
+
+/** The padding keeps the axis labels of a steady price at least a cent apart. */
+function getPriceDomain(points) {
+  const prices = points.map((point) => point.unitPrice);
+  const min = Math.max(Math.min(...prices) - PRICE_PADDING, 0);
+  return { min, max: Math.max(...prices) + PRICE_PADDING, nice: true };
+}
 
 /** @param {{points: {date: string, unitPrice: number}[]}} props Two points or more, oldest first. */
 export function PriceChart({ points }) {
@@ -51,7 +59,7 @@ export function PriceChart({ points }) {
           width={width}
           height={CHART_HEIGHT}
           theme={CHART_THEME}
-          yDomain={{ includeZero: false, nice: true }}
+          yDomain={getPriceDomain(points)}
           showDots={false}
           selectedIndex={points.length - 1}
           activeDot={{ fill: Colors.primary, stroke: Colors.card, radius: 5 }}

@@ -1,6 +1,8 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
-import { AppText, ChipRow } from '../../components';
+import { AppText, Chip, Columns } from '../../components';
+import { Spacing } from '../../constants/theme';
 import { capitalize } from '../../formatting/capitalize';
 import { useFormat } from '../../hooks/useFormat';
 
@@ -10,16 +12,32 @@ const MONTHS = [1, 2, 3, 4, 5, 6, 7, 8, 9, 10, 11, 12];
 export function SeasonInput({ value, onChange }) {
   const { t } = useTranslation('catalogue');
   const format = useFormat();
-  const options = MONTHS.map((month) => ({
-    value: month,
-    label: capitalize(format.monthName(month, 'short')),
-  }));
+
+  function toggleMonth(month) {
+    onChange(value.includes(month) ? value.filter((other) => other !== month) : [...value, month]);
+  }
+
   return (
     <>
       <AppText variant="caption" tone="muted">
         {t('form.seasonHint')}
       </AppText>
-      <ChipRow options={options} value={value} onChange={onChange} isWrapping />
+      <Columns count={4} gap={Spacing.sm}>
+        {MONTHS.map((month) => (
+          <Chip
+            key={month}
+            label={capitalize(format.monthName(month, 'short'))}
+            accessibilityLabel={format.monthName(month)}
+            isSelected={value.includes(month)}
+            onPress={() => toggleMonth(month)}
+            style={styles.chip}
+          />
+        ))}
+      </Columns>
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  chip: { paddingHorizontal: Spacing.xs },
+});

@@ -1,6 +1,13 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { grantPremium } from '../../../test/grantPremium';
 import { renderApp, runAndSettle } from '../../../test/renderApp';
-import { addComposition, addItem, addSupplier, readItem } from '../../../test/shopBuilders';
+import {
+  addComposition,
+  addItem,
+  addPurchase,
+  addSupplier,
+  readItem,
+} from '../../../test/shopBuilders';
 import { listStarterItems } from '../../constants/starterCatalogue';
 import { listItems } from '../../db/itemRepository';
 import { getSupplier, listSuppliers } from '../../db/supplierRepository';
@@ -98,6 +105,32 @@ test('the starter catalogue imports the ticked items, then shows them as added',
 });
 
 describe('Item detail', () => {
+  async function seedPriceRise(store) {
+    const item = await addItem(store, { packPrice: 12 });
+    await addPurchase(store, { date: '2027-03-01', lines: [{ itemId: item.id, unitPriceHT: 10 }] });
+    return item;
+  }
+
+  test('premium shows the price graph and the change over 30 days', async () => {
+    await renderRecord('ItemDetail', async (store) => {
+      await grantPremium(store);
+      return seedPriceRise(store);
+    });
+
+    const chart = screen.getByLabelText(/^Purchase price, from €1.00 .* to €1.20/);
+    await fireEvent(chart, 'layout', { nativeEvent: { layout: { width: 320 } } });
+
+    expect(chart).not.toBeEmptyElement();
+    expect(screen.getByText('+20% in 30 days')).toBeVisible();
+  });
+
+  test('a free user sees the price graph locked', async () => {
+    await renderRecord('ItemDetail', seedPriceRise);
+
+    expect(screen.getByRole('button', { name: /Premium/ })).toBeVisible();
+    expect(screen.queryByText('+20% in 30 days')).toBeNull();
+  });
+
   test('lists the compositions that use the item through a base', async () => {
     await renderRecord('ItemDetail', seedItems);
 

@@ -47,6 +47,22 @@ test('a name is enough to save, and suggests the picture', async () => {
   ]);
 });
 
+test('the opening stock, threshold and season are saved', async () => {
+  const { store } = await renderNewForm();
+
+  await typeText('Name', 'Tulip');
+  await typeText('In stock today', '50');
+  await typeText('Reorder below', '20');
+  await pressButton('April');
+  await pressButton('March');
+  await pressButton('Save');
+
+  expect(await store.read(listItems)).toMatchObject([
+    { stockQty: 50, threshold: 20, targetLevel: 20, seasonMonths: [3, 4] },
+  ]);
+  expect(await screen.findByText('March to April')).toBeVisible();
+});
+
 test('a chosen colour replaces the suggested one', async () => {
   const { store } = await renderNewForm();
 
@@ -63,7 +79,8 @@ test('a category sets only the fields that the user has not typed', async () => 
   await renderNewForm();
 
   await typeText('Stems per bunch', '6');
-  await runAndSettle(() => fireEvent.press(screen.getByText('Container')));
+  await fireEvent.press(screen.getByLabelText('Category'));
+  await runAndSettle(() => fireEvent.press(screen.getByLabelText('Container')));
 
   expect(screen.getByLabelText('Pieces per pack')).toHaveDisplayValue('6');
   expect(screen.getByLabelText('Loss')).toHaveDisplayValue('0');

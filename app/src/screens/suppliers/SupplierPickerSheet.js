@@ -36,7 +36,7 @@ export function SupplierPickerSheet({ value, onSelect, onClose }) {
             value={value}
             emptyMessage={t('picker.empty')}
             createAction={{ label: t('form.newTitle'), onPress: setInitialName }}
-            renderLeading={() => <IconTile icon="storefront-outline" />}
+            renderLeading={() => <IconTile icon="storefront-outline" tone="primary" />}
             onSelect={(_id, option) => onSelect(option.supplier)}
           />
         )}

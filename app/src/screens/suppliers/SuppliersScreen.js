@@ -27,6 +27,7 @@ export function SuppliersScreen({ navigation }) {
       <SwipeRow itemId={supplier.id} title={supplier.name} actions={[deleteAction]}>
         <ListRow
           icon="storefront-outline"
+          iconTone="primary"
           title={supplier.name}
           subtitle={details.filter(Boolean).join(' · ')}
           onPress={() => navigation.navigate('SupplierForm', { id: supplier.id })}
