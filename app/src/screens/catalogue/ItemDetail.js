@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { AppText, Banner, Button, Card, CardList, Screen, SectionHeader } from '../../components';
 import { hasRealPrice } from '../../domain/itemDraft';
 import { PremiumGate } from '../premium/PremiumGate';
+import { ItemStockCard } from '../stock/ItemStockCard';
 import { ItemCostCard } from './ItemCostCard';
 import { ItemFactsCard } from './ItemFactsCard';
 import { PriceHistoryCard } from './PriceHistoryCard';
@@ -35,6 +36,7 @@ export function ItemDetail({ item, supplier, isInSeason, priceTrend, usages }) {
       <PremiumGate feature="priceHistory">
         <PriceHistoryCard unit={item.unit} {...priceTrend} />
       </PremiumGate>
+      {!item.deleted && <ItemStockCard item={item} />}
       <ItemFactsCard item={item} supplier={supplier} isInSeason={isInSeason} />
       <SectionHeader title={t('detail.usedIn')} />
     </>
