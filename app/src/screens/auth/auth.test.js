@@ -1,24 +1,12 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { TEST_TIME } from '../../../test/createTestStore';
 import { createInMemoryServer } from '../../../test/inMemoryServer/createInMemoryServer';
 import { renderApp, runAndSettle, TEST_CREDENTIALS } from '../../../test/renderApp';
+import { signIn, typeText, waitForRoute } from '../../../test/screenActions';
 
 const { email, password } = TEST_CREDENTIALS;
 
-const type = (label, text) => fireEvent.changeText(screen.getByLabelText(label), text);
 const press = (name) => fireEvent.press(screen.getByRole('button', { name }));
-
-function waitForRoute({ navigation }, name) {
-  return waitFor(() =>
-    expect(navigation.isReady() && navigation.getCurrentRoute().name).toBe(name),
-  );
-}
-
-async function signIn(credentials = TEST_CREDENTIALS) {
-  await type('E-mail', credentials.email);
-  await type('Password', credentials.password);
-  await press('Sign in');
-}
 
 /** A server that holds a shop which has finished Setup on another phone. */
 async function createServerWithShop() {
@@ -117,9 +105,9 @@ describe('the first download', () => {
 });
 
 async function createAccount(newPassword) {
-  await type('E-mail', email);
+  await typeText('E-mail', email);
   await press('Create an account');
-  await type('Password', newPassword);
+  await typeText('Password', newPassword);
   await press('Create my account');
 }
 
@@ -147,7 +135,7 @@ describe('creating an account', () => {
 describe('resetting the password', () => {
   async function requestCode() {
     const app = await renderSecondPhone();
-    await type('E-mail', email);
+    await typeText('E-mail', email);
     await press('Forgot password?');
     await press('Send me a code');
     await waitForRoute(app, 'ResetPassword');
@@ -155,8 +143,8 @@ describe('resetting the password', () => {
   }
 
   async function submitCode(code) {
-    await type('Code', code);
-    await type('New password', 'dahlias-in-august');
+    await typeText('Code', code);
+    await typeText('New password', 'dahlias-in-august');
     await press('Save and sign in');
   }
 

@@ -1,13 +1,10 @@
-import { fireEvent, screen } from '@testing-library/react-native';
-import { renderApp, runAndSettle } from '../../../test/renderApp';
+import { screen } from '@testing-library/react-native';
+import { renderApp } from '../../../test/renderApp';
+import { pressControl, typeText } from '../../../test/screenActions';
 import { getContactDetails, getSettings } from '../../db/settingsRepository';
 
-const type = (label, text) => fireEvent.changeText(screen.getByLabelText(label), text);
-const press = (name, role = 'button') =>
-  runAndSettle(() => fireEvent.press(screen.getByRole(role, { name })));
-
 async function advanceSteps(stepCount) {
-  for (let index = 0; index < stepCount; index += 1) await press('Continue');
+  for (let index = 0; index < stepCount; index += 1) await pressControl('Continue');
 }
 
 function renderSetup(regionCode = 'FR') {
@@ -19,19 +16,19 @@ describe('Setup', () => {
   test('saves the answers of every step, and opens Home', async () => {
     const { store, navigation } = await renderSetup();
 
-    await type('Shop name (optional)', ' Pétale ');
-    await press('Continue');
-    await press('Standard 20%');
-    await press('Continue');
-    await press(/Markup/, 'radio');
-    await type('Your markup', '180');
-    await press('Continue');
-    await type('Labour, per hour', '18,50');
-    await press('Continue');
-    await press(/Micro-entreprise/, 'radio');
-    await press('Continue');
-    await press(/Week/, 'radio');
-    await press('Open my shop');
+    await typeText('Shop name (optional)', ' Pétale ');
+    await pressControl('Continue');
+    await pressControl('Standard 20%');
+    await pressControl('Continue');
+    await pressControl(/Markup/, 'radio');
+    await typeText('Your markup', '180');
+    await pressControl('Continue');
+    await typeText('Labour, per hour', '18,50');
+    await pressControl('Continue');
+    await pressControl(/Micro-entreprise/, 'radio');
+    await pressControl('Continue');
+    await pressControl(/Week/, 'radio');
+    await pressControl('Open my shop');
 
     expect(await store.read(getSettings)).toMatchObject({
       country: 'FR',
@@ -52,7 +49,7 @@ describe('Setup', () => {
     await renderSetup('GB');
     await advanceSteps(2);
 
-    await type('Your coefficient', '3');
+    await typeText('Your coefficient', '3');
 
     expect(screen.getByText(/cost × 3.6: your customer pays £36.00/)).toBeVisible();
   });
@@ -61,24 +58,24 @@ describe('Setup', () => {
     await renderSetup();
     await advanceSteps(2);
 
-    await type('Your coefficient', '0.8');
-    await press('Continue');
+    await typeText('Your coefficient', '0.8');
+    await pressControl('Continue');
 
     expect(screen.getByText(/you would sell at a loss/)).toBeVisible();
   });
 
   test('goes back without losing an answer, past an invalid one', async () => {
     await renderSetup();
-    await press('Continue');
-    await type('VAT rate', '5.5');
-    await press('Continue');
-    await type('Your coefficient', '');
-    await press('Continue');
+    await pressControl('Continue');
+    await typeText('VAT rate', '5.5');
+    await pressControl('Continue');
+    await typeText('Your coefficient', '');
+    await pressControl('Continue');
 
-    await press('Back');
+    await pressControl('Back');
 
     expect(screen.getByLabelText('VAT rate')).toHaveDisplayValue('5.5');
-    await press('Continue');
+    await pressControl('Continue');
     expect(screen.getByText('Step 3 of 6')).toBeVisible();
   });
 
@@ -95,8 +92,8 @@ describe('Setup', () => {
     await renderSetup('US');
     await advanceSteps(2);
 
-    await press(/Not registered/, 'radio');
-    await press('Continue');
+    await pressControl(/Not registered/, 'radio');
+    await pressControl('Continue');
 
     expect(screen.getByText('A bouquet that costs you $10 sells for:')).toBeVisible();
   });
@@ -104,7 +101,7 @@ describe('Setup', () => {
   test('asks for the country when the device has no region', async () => {
     await renderSetup(null);
 
-    await press('Continue');
+    await pressControl('Continue');
 
     expect(screen.getByText('Step 1 of 6')).toBeVisible();
     expect(screen.getAllByText('Choose one.')).toHaveLength(2);
