@@ -1,9 +1,10 @@
-import { useMemo, useState } from 'react';
+import { useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Spacing } from '../constants/theme';
 import { filterBySearch } from '../domain/searchText';
+import { useKeyboardHeight } from '../hooks/useKeyboardHeight';
 import { Button } from './Button';
 import { CardList } from './CardList';
 import { EmptyState } from './EmptyState';
@@ -45,6 +46,21 @@ export function PickerList({
     [options, query],
   );
 
+  // While a row's control has the keyboard, the list needs the room of the header and the button.
+  const listRef = useRef(null);
+  const [pressedValue, setPressedValue] = useState(null);
+  const isEditingRow = useKeyboardHeight() > 0 && pressedValue !== null;
+
+  function revealPressedRow() {
+    const index = matches.findIndex((option) => option.value === pressedValue);
+    if (isEditingRow && index >= 0) listRef.current.scrollToIndex({ index, viewPosition: 0.5 });
+  }
+
+  function selectOption(option) {
+    if (renderControl) setPressedValue(option.value);
+    onSelect(option.value, option);
+  }
+
   function renderOption(option) {
     const isSelected = option.value === value;
     return (
@@ -56,7 +72,7 @@ export function PickerList({
         trailing={isSelected && <Icon name="checkmark-circle" size={22} tone="primary" />}
         aria-selected={isSelected}
         hasChevron={false}
-        onPress={() => onSelect(option.value, option)}
+        onPress={() => selectOption(option)}
       />
     );
   }
@@ -64,9 +80,14 @@ export function PickerList({
   return (
     <>
       <View style={styles.controls}>
-        <SearchField label={searchLabel} value={query} onChangeText={setQuery} />
-        {header}
-        {createAction ? (
+        <SearchField
+          label={searchLabel}
+          value={query}
+          onChangeText={setQuery}
+          onFocus={() => setPressedValue(null)}
+        />
+        {!isEditingRow && header}
+        {createAction && !isEditingRow ? (
           <Button
             variant="outline"
             icon="add"
@@ -75,18 +96,21 @@ export function PickerList({
           />
         ) : null}
       </View>
-      <CardList
-        items={matches}
-        getKey={getOptionKey}
-        renderItem={renderOption}
-        empty={
-          query ? (
-            <NoResults query={query} />
-          ) : (
-            <EmptyState message={emptyMessage ?? t('states.noOptions')} />
-          )
-        }
-      />
+      <View style={styles.list} onLayout={revealPressedRow}>
+        <CardList
+          ref={listRef}
+          items={matches}
+          getKey={getOptionKey}
+          renderItem={renderOption}
+          empty={
+            query ? (
+              <NoResults query={query} />
+            ) : (
+              <EmptyState message={emptyMessage ?? t('states.noOptions')} />
+            )
+          }
+        />
+      </View>
       {children}
     </>
   );
@@ -94,4 +118,5 @@ export function PickerList({
 
 const styles = StyleSheet.create({
   controls: { gap: Spacing.md, paddingHorizontal: Spacing.lg, paddingBottom: Spacing.md },
+  list: { flex: 1 },
 });

@@ -85,3 +85,10 @@ export function getCountry(code) {
 export function getTaxName(countryCode, language) {
   return (TAX_NAMES_BY_COUNTRY[countryCode] ?? VAT)[language];
 }
+
+/** Placeholder values for a text about tax. French says HT and TTC whatever the tax is called. */
+export function getTaxTerms(countryCode, language) {
+  const tax = getTaxName(countryCode, language);
+  if (language === 'fr') return { tax, beforeTax: 'HT', withTax: 'TTC' };
+  return { tax, beforeTax: `before ${tax}`, withTax: `with ${tax}` };
+}

@@ -7,7 +7,7 @@ import { capitalize } from '../formatting/capitalize';
  * @returns {{label: string, value: string, isTotal?: boolean}[]}
  */
 export function listBreakdownRows({ t, format }, { composition, pricing, settings }) {
-  const taxValues = { tax: format.taxName, rate: format.percent(pricing.vatRate, 3) };
+  const taxValues = { ...format.taxTerms, rate: format.percent(pricing.vatRate, 3) };
   const hasOwnPrice = Number.isFinite(composition.priceOverrideHT);
   const context = settings.isVatRegistered ? undefined : 'untaxed';
 

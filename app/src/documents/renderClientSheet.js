@@ -36,7 +36,7 @@ export function renderClientSheet(context, { composition, costing }) {
   const ingredients = LISTED_CATEGORIES.flatMap((category) =>
     pricing.ingredients.filter(({ item }) => item.category === category),
   );
-  const taxValues = { tax: format.taxName, rate: format.percent(pricing.vatRate, 3) };
+  const taxValues = { ...format.taxTerms, rate: format.percent(pricing.vatRate, 3) };
 
   const body = html`<div class="showcase">
       ${trustMarkup(renderCompositionSvg({ items: listPictureItems(pricing), size: 300 }))}

@@ -93,7 +93,7 @@ export function renderTechnicalSheet(context, { composition, costing }) {
   const { settings } = costing;
   const pricing = costing.priceComposition(composition);
   const priceLabel = t('breakdown.priceTTC', {
-    tax: format.taxName,
+    ...format.taxTerms,
     context: settings.isVatRegistered ? undefined : 'untaxed',
   });
   const breakdownRows = listBreakdownRows(context, { composition, pricing, settings });

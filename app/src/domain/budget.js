@@ -1,5 +1,5 @@
-import { addTax } from './tax';
 import { roundMoney, roundUp } from './rounding';
+import { addTax } from './tax';
 
 const HALF_CENT = 0.005;
 
@@ -25,7 +25,6 @@ export function calculateBudget(pricing, budgetTTC) {
 
   return {
     limitTTC,
-    spentTTC,
     remainingTTC: roundMoney(limitTTC - roundMoney(spentTTC)),
     countFittingUnits,
   };

@@ -1,3 +1,5 @@
+import { hasRealPrice } from './itemDraft';
+
 /**
  * @typedef {object} PricedLine
  * @property {string} id The id of the item or the sub-composition.
@@ -32,9 +34,7 @@ export function priceLines(costing, composition) {
 
 /** Returns the ingredients, at any depth, whose price is missing or only an estimate. */
 export function listItemsToPrice(pricing) {
-  return (pricing?.ingredients ?? [])
-    .map(({ item }) => item)
-    .filter((item) => !item.price || item.price.source === 'estimate');
+  return (pricing?.ingredients ?? []).map(({ item }) => item).filter((item) => !hasRealPrice(item));
 }
 
 /** Returns the compositions, other than deleted ones, that have a line of the composition `id`. */

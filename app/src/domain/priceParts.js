@@ -1,7 +1,6 @@
+import { ITEM_CATEGORIES } from './itemDraft';
 import { getCategoryCoefficient, getCoefficient } from './pricing';
 import { roundMoney } from './rounding';
-
-const CATEGORIES = ['flower', 'foliage', 'container', 'supply'];
 
 /**
  * Splits the marked-up cost, before the design fee, into its non-zero parts. Materials form one
@@ -13,7 +12,7 @@ const CATEGORIES = ['flower', 'foliage', 'container', 'supply'];
 export function listPriceParts(pricing, settings) {
   const coefficient = getCoefficient(settings);
   const materialParts = settings.categoryCoefficients
-    ? CATEGORIES.map((category) => ({
+    ? ITEM_CATEGORIES.map((category) => ({
         key: category,
         cost: pricing.materialCostByCategory[category],
         coefficient: getCategoryCoefficient(settings, category),

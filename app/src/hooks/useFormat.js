@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { getTaxName } from '../constants/countries';
+import { getTaxName, getTaxTerms } from '../constants/countries';
 import { useSettings } from '../context/SettingsContext';
 import { roundTo } from '../domain/rounding';
 import { createFormatter } from '../formatting/createFormatter';
@@ -19,13 +19,14 @@ function createShopFormat(t, language, country, currency) {
   return {
     ...formatter,
     taxName: getTaxName(country, language),
+    taxTerms: getTaxTerms(country, language),
     unit: formatUnit,
     quantity: (count, unit) => `${formatter.number(count)} ${formatUnit(count, unit)}`,
   };
 }
 
 /**
- * Returns createFormatter's functions for the current language and shop, with `taxName`,
+ * Returns createFormatter's functions for the current language and shop, with `taxName`, `taxTerms`,
  * `quantity(count, unit)` ("3 bunches") and `unit(count, unit)` ("bunches").
  *
  * @param {{ country: string, currency: string }} [shop] Replaces the saved settings, as in Setup.

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
-import { EmptyPicture } from '../../artwork/EmptyPicture';
-import { EmptyState, QueryView, Screen } from '../../components';
+import { QueryView } from '../../components';
 import { loadCosting } from '../../db/compositionRepository';
 import { useStoreQuery } from '../../hooks/useStoreQuery';
+import { NotFoundScreen } from '../catalogue/NotFoundScreen';
 import { CompositionEditor } from './CompositionEditor';
 
 function buildEmptyComposition({ kind = 'product', itemId }) {
@@ -15,7 +15,7 @@ function buildEmptyComposition({ kind = 'product', itemId }) {
  * Route params, all optional: `id` edits a composition; `duplicateOf` copies one; `draft` resumes
  * an unsaved one; `kind` and `itemId` (the first line) start a new one.
  */
-export function CompositionEditorScreen({ navigation, route: { params = {} } }) {
+export function CompositionEditorScreen({ route: { params = {} } }) {
   const { t } = useTranslation('compositions');
   const query = useStoreQuery(['costing'], loadCosting);
 
@@ -34,23 +34,13 @@ export function CompositionEditorScreen({ navigation, route: { params = {} } }) 
 
   function renderEditor(costing) {
     const composition = findInitialComposition(costing);
-    if (composition) {
-      return (
-        <CompositionEditor
-          initialComposition={composition}
-          isUnsavedDraft={Boolean(params.draft)}
-          costing={costing}
-        />
-      );
-    }
+    if (!composition) return <NotFoundScreen title="" />;
     return (
-      <Screen title="">
-        <EmptyState
-          picture={<EmptyPicture name="search" />}
-          message={t('errors.not_found')}
-          action={{ label: t('actions.back'), onPress: () => navigation.goBack() }}
-        />
-      </Screen>
+      <CompositionEditor
+        initialComposition={composition}
+        isUnsavedDraft={Boolean(params.draft)}
+        costing={costing}
+      />
     );
   }
 

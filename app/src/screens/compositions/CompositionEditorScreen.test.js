@@ -1,4 +1,5 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
+import { DeviceEventEmitter } from 'react-native';
 import { renderApp, runAndSettle } from '../../../test/renderApp';
 import { addComposition, addItem, readItem } from '../../../test/shopBuilders';
 import { getComposition, listPricedCompositions } from '../../db/compositionRepository';
@@ -183,6 +184,21 @@ test('Duplicate saves a copy beside the original', async () => {
 
   const compositions = await store.read(listPricedCompositions);
   expect(compositions.map(({ name }) => name)).toEqual(['Blush', 'Blush (copy)']);
+});
+
+test('the picker gives its room to the list while a quantity is typed', async () => {
+  await openNewComposition();
+  await press('Add flowers or supplies');
+  await press(/^Rose/);
+
+  await runAndSettle(() => {
+    for (const event of ['keyboardWillShow', 'keyboardDidShow']) {
+      DeviceEventEmitter.emit(event, { endCoordinates: { height: 300, screenY: 340 } });
+    }
+  });
+
+  expect(screen.queryByRole('button', { name: 'New item' })).toBeNull();
+  expect(screen.getByRole('button', { name: 'Done' })).toBeVisible();
 });
 
 test('leaving with changes asks first', async () => {

@@ -52,7 +52,7 @@ export function CompositionList({ compositions }) {
 
   const legend = (
     <AppText variant="caption" tone="muted" align="center">
-      {t(isVatRegistered ? 'list.legend' : 'list.legend_untaxed', { tax: format.taxName })}
+      {t(isVatRegistered ? 'list.legend' : 'list.legend_untaxed', format.taxTerms)}
     </AppText>
   );
   return (

@@ -48,7 +48,7 @@ export function ItemPricesSheet({ items, onClose }) {
       footer={<Button label={t('prices.save', { count: items.length })} onPress={submitForm} />}
     >
       <AppText tone="secondary">
-        {t(isVatRegistered ? 'prices.help' : 'prices.help_untaxed', { tax: format.taxName })}
+        {t(isVatRegistered ? 'prices.help' : 'prices.help_untaxed', format.taxTerms)}
       </AppText>
       {items.map((item, index) => (
         <Row key={item.id}>

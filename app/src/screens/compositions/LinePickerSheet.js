@@ -1,6 +1,7 @@
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { Divider } from '../../components';
 import { getLineId, priceLine } from '../../domain/compositionLines';
 import { sortByName } from '../../domain/searchText';
 import { useFormat } from '../../hooks/useFormat';
@@ -67,11 +68,14 @@ export function LinePickerSheet({ editor, onClose }) {
       renderControl={renderQuantity}
       getSubtitle={budget ? describeBudgetFit : undefined}
       footer={
-        <PriceSummaryBar
-          pricing={pricing}
-          budget={budget}
-          action={{ label: t('actions.done'), onPress: onClose }}
-        />
+        <>
+          <Divider />
+          <PriceSummaryBar
+            pricing={pricing}
+            budget={budget}
+            action={{ label: t('actions.done'), onPress: onClose }}
+          />
+        </>
       }
     />
   );

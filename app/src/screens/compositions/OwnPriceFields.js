@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 
 import fieldLimits from '../../api/fieldLimits.json';
 import { Columns, NumberField } from '../../components';
+import { toOwnPrices } from '../../domain/compositionFormValues';
 import { getVatRate } from '../../domain/tax';
 import { useFormat } from '../../hooks/useFormat';
-import { toOwnPrices } from './compositionFormValues';
 
 /** The own price with and before tax: typing either one fills in the other. */
 export function OwnPriceFields({ editor: { form, values, composition, costing } }) {
@@ -39,8 +39,8 @@ export function OwnPriceFields({ editor: { form, values, composition, costing } 
   if (!settings.isVatRegistered) return renderField('ownPriceTTC', t('ownPrice.untaxed'));
   return (
     <Columns>
-      {renderField('ownPriceTTC', t('ownPrice.withTax', { tax: format.taxName }))}
-      {renderField('ownPriceHT', t('ownPrice.beforeTax', { tax: format.taxName }))}
+      {renderField('ownPriceTTC', t('ownPrice.withTax', format.taxTerms))}
+      {renderField('ownPriceHT', t('ownPrice.beforeTax', format.taxTerms))}
     </Columns>
   );
 }

@@ -29,7 +29,7 @@ export function PriceBreakdown({ editor: { composition, pricing, costing } }) {
             {t('breakdown.coefficient', {
               coefficientHT: format.number(coefficients.coefficientHT),
               coefficientTTC: format.number(coefficients.coefficientTTC),
-              tax: format.taxName,
+              ...format.taxTerms,
               context: settings.isVatRegistered ? undefined : 'untaxed',
             })}
           </AppText>

@@ -5,6 +5,7 @@ import { AppText, MarginBadge, Row, StackedBar, Stat } from '../../components';
 import { Colors, Spacing } from '../../constants/theme';
 import { useSettings } from '../../context/SettingsContext';
 import { getDisplayedTax } from '../../domain/priceParts';
+import { capitalize } from '../../formatting/capitalize';
 import { useFormat } from '../../hooks/useFormat';
 import { BudgetBadge } from './BudgetBadge';
 
@@ -14,7 +15,7 @@ export function PriceFigures({ pricing, budget }) {
   const format = useFormat();
   const { isVatRegistered } = useSettings();
   const { marginAfterLabour, marginAfterLabourPct } = pricing;
-  const taxValues = { tax: format.taxName, rate: format.percent(pricing.vatRate, 3) };
+  const taxValues = { ...format.taxTerms, rate: format.percent(pricing.vatRate, 3) };
 
   const segments = [
     { value: pricing.materialCost, color: Colors.primary },
@@ -25,7 +26,7 @@ export function PriceFigures({ pricing, budget }) {
   const amounts = {
     materials: pricing.materialCost,
     withLabour: pricing.totalCost,
-    margin: marginAfterLabour,
+    marginAfterLabour,
     ...(isVatRegistered && { priceHT: pricing.priceHT }),
   };
   const hasAmounts = segments.some(({ value }) => value > 0);
@@ -57,7 +58,7 @@ export function PriceFigures({ pricing, budget }) {
               <Stat
                 key={key}
                 size="small"
-                label={t(`figures.${key}`, taxValues)}
+                label={capitalize(t(`figures.${key}`, taxValues))}
                 value={format.money(amount)}
                 tone={amount < 0 ? 'error' : 'default'}
               />

@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 
 import fieldLimits from '../../api/fieldLimits.json';
 import { ChoiceField, ListRow, RowCard, Stepper, SwitchRow } from '../../components';
+import { toOwnPrices } from '../../domain/compositionFormValues';
 import { removeNoise } from '../../domain/rounding';
 import { addTax, getVatRate } from '../../domain/tax';
 import { useFormat } from '../../hooks/useFormat';
-import { toOwnPrices } from './compositionFormValues';
 import { OwnPriceFields } from './OwnPriceFields';
 
 const LABOUR_STEP_MINUTES = 5;
@@ -35,7 +35,7 @@ export function PricingCard({ editor }) {
     const vatRate = getVatRate(settings, values.vatRate);
     return t(`ownPrice.${settings.pricingMethod}`, {
       context: vatRate > 0 ? 'taxed' : undefined,
-      tax: format.taxName,
+      ...format.taxTerms,
       coefficientTTC: format.number(addTax(settings.pricingValue, vatRate)),
       coefficient: format.number(settings.pricingValue, 3),
       rate: format.percent(settings.pricingValue, 2),

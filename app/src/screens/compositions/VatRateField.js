@@ -31,7 +31,7 @@ export function VatRateField({ editor: { form, values, costing } }) {
 
   return (
     <>
-      <FieldFrame label={capitalize(t('vat.title', { tax: format.taxName }))}>
+      <FieldFrame label={capitalize(t('vat.title', format.taxTerms))}>
         <ChipRow
           isWrapping
           options={[...presets, { value: OTHER_RATE, label: t('vat.other') }]}

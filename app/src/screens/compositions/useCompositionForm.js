@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 
 import { calculateBudget } from '../../domain/budget';
-import { getChangedFields, toComposition, toFormValues } from './compositionFormValues';
+import { getChangedFields, toComposition, toFormValues } from '../../domain/compositionFormValues';
 
 /**
  * Holds the editor's fields, and prices them on every change. A later `initialComposition` is

@@ -1,5 +1,5 @@
-import { removeNoise, roundMoney } from '../../domain/rounding';
-import { addTax, getVatRate, removeTax } from '../../domain/tax';
+import { removeNoise, roundMoney } from './rounding';
+import { addTax, getVatRate, removeTax } from './tax';
 
 /**
  * The editor's fields. Of the two own prices, `priceBasis` names the one that the user typed; the
