@@ -1,7 +1,51 @@
-import { useTranslation } from 'react-i18next';
-import { Screen } from '../../components';
+import { StyleSheet } from 'react-native';
+import { Columns, QueryView, Screen } from '../../components';
+import { Spacing } from '../../constants/theme';
+import { loadPeriodResult } from '../../db/dashboard/loadPeriodResult';
+import { usePeriodQuery } from '../../hooks/usePeriodQuery';
+import { SyncBanner } from '../sync/SyncBanner';
+import { FirstSteps } from './FirstSteps';
+import { GaugeCard } from './GaugeCard';
+import { LowStockCard } from './LowStockCard';
+import { NetInPocketCard } from './NetInPocketCard';
+import { PeriodSelector } from './PeriodSelector';
+import { SeasonalSection } from './SeasonalSection';
+import { UnlinkedSalesBanner } from './UnlinkedSalesBanner';
+import { useShopOverview } from './useShopOverview';
 
 export function DashboardScreen() {
-  const { t } = useTranslation('more');
-  return <Screen title={t('tabs.Home')} />;
+  const { query, selection } = usePeriodQuery('periodResult', loadPeriodResult);
+  const overviewQuery = useShopOverview();
+
+  return (
+    <Screen>
+      <PeriodSelector {...selection} style={styles.header} />
+      <SyncBanner />
+      <QueryView query={query}>
+        {(result) => (
+          <>
+            <GaugeCard result={result} />
+            <UnlinkedSalesBanner sharePct={result.estimatedSharePct} />
+            <QueryView query={overviewQuery}>
+              {({ firstSteps, lowStockCount, seasonalItems, promotions }) => (
+                <>
+                  {firstSteps && <FirstSteps steps={firstSteps} onHide={overviewQuery.refetch} />}
+                  <Columns>
+                    <NetInPocketCard result={result} />
+                    <LowStockCard itemCount={lowStockCount} />
+                  </Columns>
+                  <SeasonalSection items={seasonalItems} promotions={promotions} />
+                </>
+              )}
+            </QueryView>
+          </>
+        )}
+      </QueryView>
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({
+  // Puts the gauge where the other tabs' content starts.
+  header: { marginBottom: -Spacing.md / 2 },
+});

@@ -1,0 +1,65 @@
+import { parseDate, shiftDate } from '../../domain/calendar';
+import { groupBy, sumBy } from '../../domain/collections';
+import { removeNoise } from '../../domain/rounding';
+import { summarizeSales } from '../../domain/salesSummary';
+import { hasTooManyUnlinkedSales, summarizeWaste } from '../../domain/waste';
+import { getPriceHistories } from '../priceRepository';
+import { getEntities } from '../recordStore/readRecords';
+import { listDailyTotals } from '../salesTotalsRepository';
+import { getSettings } from '../settingsRepository';
+
+const OUTFLOW_IN_RANGE = 'deleted = 0 AND delta < 0 AND at >= ? AND at < ?';
+
+function getTimeRange({ start, end }) {
+  return [parseDate(start).getTime(), parseDate(shiftDate(end, 1)).getTime()];
+}
+
+function listDiscards(db, timeRange) {
+  return db.getAll(
+    `SELECT item_id AS itemId, at, -delta AS qty FROM stock_moves
+     WHERE cause IN ('discarded', 'damagedOnDelivery') AND ${OUTFLOW_IN_RANGE}`,
+    timeRange,
+  );
+}
+
+// Sold = all outflows − manual ones. Filtering on `reason` instead would leave the covering index
+// and read every sale move from the table.
+async function getSoldQuantities(db, itemIds, timeRange) {
+  const rows = await db.getAll(
+    `SELECT item.value AS itemId, ifnull(manual.delta, 0) - (
+       SELECT total(delta) FROM stock_moves WHERE item_id = item.value AND ${OUTFLOW_IN_RANGE}
+     ) AS qty
+     FROM json_each(?) AS item LEFT JOIN (
+       SELECT item_id, total(delta) AS delta FROM stock_moves INDEXED BY stock_moves_by_id
+       WHERE id IS NOT NULL AND ${OUTFLOW_IN_RANGE} GROUP BY item_id
+     ) AS manual ON manual.item_id = item.value`,
+    [...timeRange, JSON.stringify(itemIds), ...timeRange],
+  );
+  return new Map(rows.map(({ itemId, qty }) => [itemId, removeNoise(qty)]));
+}
+
+/** Loads the waste of each item that was discarded in `period`, costliest first. */
+export async function loadWaste(db, period) {
+  const timeRange = getTimeRange(period);
+  const discardsByItemId = groupBy(await listDiscards(db, timeRange), (move) => move.itemId);
+  const itemIds = [...discardsByItemId.keys()];
+  const soldQuantities = await getSoldQuantities(db, itemIds, timeRange);
+  const priceHistories = await getPriceHistories(db, itemIds);
+  const sales = summarizeSales(await listDailyTotals(db, period), await getSettings(db));
+  const isReliable = !hasTooManyUnlinkedSales(sales.estimatedSharePct);
+
+  const entries = (await getEntities(db, 'item', itemIds))
+    .map((item) =>
+      summarizeWaste({
+        item,
+        discards: discardsByItemId.get(item.id),
+        soldQty: soldQuantities.get(item.id),
+        priceEntries: priceHistories.get(item.id) ?? [],
+        isReliable,
+      }),
+    )
+    .sort((first, second) => second.discardedCost - first.discardedCost);
+  const totalCost = sumBy(entries, (entry) => entry.discardedCost);
+  const shareOfSalesPct = sales.salesHT > 0 ? (totalCost / sales.salesHT) * 100 : null;
+  return { entries, totalCost, shareOfSalesPct, isReliable };
+}
