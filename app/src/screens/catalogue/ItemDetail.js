@@ -63,7 +63,9 @@ export function ItemDetail({ item, supplier, isInSeason, priceTrend, usages }) {
         item.deleted && <Button label={t('detail.restore')} onPress={() => restoreRecord(item)} />
       }
     >
+      {/* The key scrolls back to the banner when the item is deleted. */}
       <CardList
+        key={String(item.deleted)}
         items={usages}
         header={header}
         empty={unusedCard}

@@ -26,7 +26,8 @@ export function ItemForm({ item, initialValues }) {
   const estimate = item && hasEstimatedPrice(item) ? item.price : undefined;
 
   const submitForm = form.handleSubmit(async (draft) => {
-    const savedItem = await saveDraft(draft);
+    // Saving an unchanged item would beat an edit that another device has not synced yet.
+    const savedItem = item && !isDirty ? item : await saveDraft(draft);
     if (!savedItem) return;
     if (item) leaveScreen();
     else leaveScreen(() => navigation.replace('ItemDetail', { id: savedItem.id }));

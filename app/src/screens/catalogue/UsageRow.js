@@ -15,7 +15,7 @@ export function UsageRow({ usage, unit }) {
   const isProduct = usage.kind === 'product';
 
   function describeUsage() {
-    if (!pricing) return t('detail.cycle');
+    if (!pricing) return t('compositions:errors.composition_cycle');
     const quantity = format.quantity(usage.qty, unit);
     return [
       usage.isDirect ? quantity : t('detail.throughBase', { quantity }),

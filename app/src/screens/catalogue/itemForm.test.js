@@ -129,6 +129,17 @@ test('a rename writes no price when the last one was paid for another pack size'
   expect((await readItem(store, item)).name).toBe('Naomi');
 });
 
+test('saving an unchanged form writes nothing', async () => {
+  const { store } = await renderItem('ItemForm', addItem);
+  const onWrite = jest.fn();
+  store.subscribe(onWrite);
+
+  await pressButton('Save');
+
+  expect(screen.queryByText('Edit item')).toBeNull();
+  expect(onWrite).not.toHaveBeenCalled();
+});
+
 test('a save keeps a field that changed while the form was open', async () => {
   const { store, seeded: item } = await renderItem('ItemForm', addItem);
 

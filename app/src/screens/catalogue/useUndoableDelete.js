@@ -4,6 +4,7 @@ import { restoreRecords } from '../../db/recordStore/saveRecords';
 import { useErrorMessage } from '../../hooks/useErrorMessage';
 import { useStoreMutation } from '../../hooks/useStoreMutation';
 import { useToast } from '../../hooks/useToast';
+import { useUndoableWrite } from '../../hooks/useUndoableWrite';
 
 /**
  * Returns `deleteRecord(record)`, which offers Undo and resolves to whether it succeeded, and
@@ -18,28 +19,19 @@ export function useUndoableDelete({ type, namespace, writeDeletion }) {
   const { t } = useTranslation(namespace);
   const toast = useToast();
   const getErrorMessage = useErrorMessage(namespace);
-  const deletion = useStoreMutation(writeDeletion);
+  const writeWithUndo = useUndoableWrite(namespace);
   const restoration = useStoreMutation((db, id) => restoreRecords(db, type, [id]));
 
-  function showError(error) {
-    toast.error(getErrorMessage(error));
+  function restoreRecord({ id }) {
+    return restoration.mutateAsync(id).catch((error) => toast.error(getErrorMessage(error)));
   }
 
-  function restoreRecord(record) {
-    return restoration.mutateAsync(record.id).catch(showError);
-  }
-
-  async function deleteRecord(record) {
-    try {
-      const count = await deletion.mutateAsync(record.id);
-      toast.success(t(count > 0 ? 'deletedInUse' : 'deleted', { name: record.name, count }), {
-        onUndo: () => restoreRecord(record),
-      });
-      return true;
-    } catch (error) {
-      showError(error);
-      return false;
-    }
+  function deleteRecord({ id, name }) {
+    return writeWithUndo({
+      write: (db) => writeDeletion(db, id),
+      undo: (db) => restoreRecords(db, type, [id]),
+      message: (count) => t(count > 0 ? 'deletedInUse' : 'deleted', { name, count }),
+    });
   }
 
   return { deleteRecord, restoreRecord };

@@ -13,7 +13,7 @@ export function useSupplierForm({ id, name = '', contact, email }) {
   const toast = useToast();
   const getErrorMessage = useErrorMessage('suppliers');
   const form = useForm({ defaultValues: { name, contact: contact ?? '', email: email ?? '' } });
-  const { defaultValues } = form.formState;
+  const { defaultValues, isDirty } = form.formState;
   const mutation = useStoreMutation(saveSupplier);
 
   function getChanges(values) {
@@ -25,6 +25,8 @@ export function useSupplierForm({ id, name = '', contact, email }) {
 
   function submitForm(onSaved) {
     return form.handleSubmit(async (values) => {
+      // Saving an unchanged supplier would beat an edit that another device has not synced yet.
+      if (id && !isDirty) return onSaved();
       try {
         onSaved(await mutation.mutateAsync(getChanges(values)));
       } catch (error) {
