@@ -33,7 +33,7 @@ test('More and Settings', async ({ openDevice, t, capture, language }) => {
 
   await openSection('tax');
   await press(t('setup:country.currency'));
-  await page.getByRole('textbox', { name: t('common:actions.search') }).fill('CHF');
+  await page.getByLabel(t('common:actions.search')).fill('CHF');
   await press('CHF');
   await capture('tax-new-currency');
 });

@@ -127,7 +127,7 @@ describe('signing out', () => {
     await pressControl(/Sign out/);
     await runAndSettle(() => app.services.setOnline(true));
 
-    await pressControl('Sync, then sign out');
+    await pressControl(/Sync, then sign out/);
 
     await waitForRoute(app, 'Welcome');
     expect(listServerTypes(app)).toContain('supplier');
@@ -137,7 +137,7 @@ describe('signing out', () => {
     const app = await renderWithUnsentSupplier();
     await pressControl(/Sign out/);
 
-    await pressControl('Sync, then sign out');
+    await pressControl(/Sync, then sign out/);
 
     expect(await screen.findByText(/you’re still signed in/)).toBeOnTheScreen();
     expect(app.syncEngine.getStatus().pendingCount).toBe(1);
@@ -147,7 +147,7 @@ describe('signing out', () => {
     const app = await renderWithUnsentSupplier();
     await pressControl(/Sign out/);
 
-    await pressControl('Erase and sign out');
+    await pressControl(/Erase and sign out/);
     await waitForRoute(app, 'Welcome');
     app.services.setOnline(true);
     await signIn();

@@ -35,8 +35,13 @@ export function useSignOut() {
       title: t('signOut.unsentTitle', { count }),
       message: t('signOut.unsentMessage', { count }),
       options: [
-        { value: 'sync', label: t('signOut.syncFirst') },
-        { value: 'discard', label: t('signOut.anyway'), isDestructive: true },
+        { value: 'sync', label: t('signOut.syncFirst'), icon: 'cloud-upload-outline' },
+        {
+          value: 'discard',
+          label: t('signOut.anyway'),
+          icon: 'trash-outline',
+          isDestructive: true,
+        },
       ],
     });
     return choice === 'sync' ? syncUnsentChanges() : choice === 'discard';

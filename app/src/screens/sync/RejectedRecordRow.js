@@ -7,14 +7,16 @@ import { useErrorMessage } from '../../hooks/useErrorMessage';
 import { useFormat } from '../../hooks/useFormat';
 import { useToast } from '../../hooks/useToast';
 
-/** The routes that take a record's `id`, and from which it can be corrected. */
+/** The routes from which a record can be corrected. Each is given the record's `id`. */
 const ROUTE_NAMES_BY_TYPE = {
   composition: 'CompositionEditor',
+  contactDetails: 'ContactDetails',
   event: 'EventDetail',
   fixedCost: 'FixedCostForm',
   item: 'ItemForm',
   purchase: 'PurchaseDetail',
   sale: 'SaleForm',
+  settings: 'Settings',
   supplier: 'SupplierForm',
 };
 
