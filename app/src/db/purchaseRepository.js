@@ -1,3 +1,5 @@
+import fieldLimits from '../api/fieldLimits.json';
+import { AppError } from '../domain/AppError';
 import { assertNotInFuture } from '../domain/assertNotInFuture';
 import { getLineUnitCount, getPurchaseTotal } from '../domain/purchases';
 import { getMoveTime } from '../domain/stock';
@@ -70,6 +72,20 @@ async function assignSupplier(db, purchase) {
   await saveRecords(db, 'item', items, { isAutomatic: true });
 }
 
+/** Refuses a purchase that the server would reject. */
+function assertWithinLimits(purchase) {
+  const limit = fieldLimits.Purchase.lines.maxItems;
+  const lineCount = Math.max(purchase.lines.length, purchase.surcharges.length);
+  if (lineCount > limit) {
+    throw new AppError('too_many_lines', `${lineCount} lines exceed ${limit}`, { limit });
+  }
+  const { maximum } = fieldLimits.Purchase.totalHT;
+  const amounts = [getPurchaseTotal(purchase), ...purchase.lines.map(getLineUnitCount)];
+  if (amounts.some((amount) => Math.abs(amount) > maximum)) {
+    throw new AppError('amount_too_large', `totalHT or a line's unit count exceeds ${maximum}`);
+  }
+}
+
 const getReceivedOrderId = (purchase) =>
   purchase?.status === 'confirmed' && !purchase.deleted ? purchase.orderId : null;
 
@@ -92,6 +108,7 @@ export async function savePurchase(db, changes) {
   const storedPurchase = changes.id ? await getPurchase(db, changes.id) : null;
   const input = { ...NEW_PURCHASE, date: db.today, ...storedPurchase, ...changes };
   if (input.date !== storedPurchase?.date) assertNotInFuture(input.date, db.today);
+  assertWithinLimits(input);
   if (input.orderId === undefined) {
     input.orderId = (await findOpenOrder(db, input.supplierId, input.date))?.id ?? null;
   }

@@ -1,4 +1,5 @@
 import { removeNoise } from '../domain/rounding';
+import { getCountDifference } from '../domain/stock';
 import { deleteRecords, restoreRecords, saveRecord, saveRecords } from './recordStore/saveRecords';
 import { JSON_LIST } from './recordStore/sql';
 
@@ -43,7 +44,7 @@ export async function saveCounts(db, counts) {
     id: db.createId(),
     itemId,
     countedQty,
-    delta: removeNoise(countedQty - (expectedQty ?? levels.get(itemId).stockQty)),
+    delta: getCountDifference(countedQty, expectedQty ?? levels.get(itemId).stockQty),
     reason: 'count',
     at,
   }));

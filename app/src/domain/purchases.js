@@ -26,3 +26,7 @@ export function getLineUnitPrice(line) {
 export function getPackUnit(item) {
   return item.unit === 'stem' ? 'bunch' : 'pack';
 }
+
+export function getPurchaseTotalTTC({ totalHT, taxAmount }) {
+  return totalHT + (taxAmount ?? 0);
+}

@@ -51,3 +51,7 @@ export function getAdjustedQty(stockQty, { mode, qty }) {
   if (mode === 'count') return qty;
   return removeNoise(mode === 'add' ? stockQty + qty : stockQty - qty);
 }
+
+export function getCountDifference(countedQty, expectedQty) {
+  return removeNoise(countedQty - expectedQty);
+}

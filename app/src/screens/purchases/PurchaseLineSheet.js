@@ -2,8 +2,6 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { AppText, BottomSheet } from '../../components';
-import { hasRealPrice } from '../../domain/itemDraft';
-import { getUnitPrice } from '../../domain/prices';
 import { createPurchaseLine, fromLineDraft } from '../../domain/purchaseLineDraft';
 import { getLineTotal } from '../../domain/purchases';
 import { useFormat } from '../../hooks/useFormat';
@@ -11,6 +9,7 @@ import { useConfirmedClose } from '../catalogue/useConfirmedClose';
 import { ItemSummary } from '../stock/ItemSummary';
 import { EditorActions } from './EditorActions';
 import { PurchaseLineFields } from './PurchaseLineFields';
+import { useLastPriceLabel } from './useLastPriceLabel';
 import { useLineForm } from './useLineForm';
 
 /**
@@ -26,18 +25,13 @@ import { useLineForm } from './useLineForm';
 export function PurchaseLineSheet({ item, line, onSave, onRemove, onClose, children }) {
   const { t } = useTranslation('purchases');
   const format = useFormat();
+  const describeLastPrice = useLastPriceLabel();
   const form = useLineForm(line ?? createPurchaseLine(item), line ? 'pack' : 'unit');
   const typedLine = fromLineDraft(useWatch({ control: form.control }));
   const closeSheet = useConfirmedClose(form.formState.isDirty, onClose);
   const submitForm = form.handleSubmit((draft) =>
     onSave({ itemId: item.id, ...fromLineDraft(draft) }),
   );
-
-  function describeLastPrice() {
-    if (!hasRealPrice(item)) return t('line.noLastPrice');
-    const price = t(`perUnit.${item.unit}`, { price: format.unitPrice(getUnitPrice(item.price)) });
-    return t('line.lastPrice', { price });
-  }
 
   return (
     <BottomSheet
@@ -51,7 +45,7 @@ export function PurchaseLineSheet({ item, line, onSave, onRemove, onClose, child
         />
       }
     >
-      <ItemSummary item={item} caption={describeLastPrice()}>
+      <ItemSummary item={item} caption={describeLastPrice(item)}>
         <AppText variant="figureSmall">{format.money(getLineTotal(typedLine))}</AppText>
       </ItemSummary>
       {children}

@@ -1,1 +1,7 @@
-export const stockRoutes = [];
+import { StockCountScreen } from './StockCountScreen';
+import { StockHistoryScreen } from './StockHistoryScreen';
+
+export const stockRoutes = [
+  { name: 'StockCount', component: StockCountScreen },
+  { name: 'StockHistory', component: StockHistoryScreen },
+];

@@ -1,0 +1,12 @@
+import { useTranslation } from 'react-i18next';
+
+import { useSettings } from '../../context/SettingsContext';
+import { useFormat } from '../../hooks/useFormat';
+
+/** The label of `totalHT`. A shop that is not registered for tax types its prices as paid. */
+export function useTotalLabel() {
+  const { t } = useTranslation('purchases');
+  const { taxName } = useFormat();
+  const { isVatRegistered } = useSettings();
+  return isVatRegistered ? t('totalBeforeTax', { tax: taxName }) : t('total');
+}

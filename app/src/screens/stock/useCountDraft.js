@@ -1,0 +1,42 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useDialog } from '../../context/DialogContext';
+import { useStore } from '../../context/StoreContext';
+import { saveCountDraft } from '../../db/stock/stockCount';
+import { setCountText } from '../../domain/countDraft';
+import { useErrorMessage } from '../../hooks/useErrorMessage';
+import { useToast } from '../../hooks/useToast';
+
+/** Holds a CountDraft and stores each change, so that it outlives the screen and the process. */
+export function useCountDraft(initialDraft) {
+  const { t } = useTranslation('stock');
+  const store = useStore();
+  const toast = useToast();
+  const getErrorMessage = useErrorMessage('stock');
+  const { confirm } = useDialog();
+  const [draft, setDraft] = useState(initialDraft);
+
+  function replaceDraft(nextDraft) {
+    setDraft(nextDraft);
+    store
+      .write((db) => saveCountDraft(db, nextDraft))
+      .catch((error) => toast.error(getErrorMessage(error)));
+  }
+
+  function setText(item, text) {
+    replaceDraft(setCountText(draft, item, text, store.clock.createTimestamp()));
+  }
+
+  async function restartCount() {
+    const isConfirmed = await confirm({
+      title: t('count.restartTitle'),
+      message: t('count.restartMessage'),
+      confirmLabel: t('count.restart'),
+      isDestructive: true,
+    });
+    if (isConfirmed) replaceDraft({});
+  }
+
+  return { draft, setText, restartCount };
+}
