@@ -3,13 +3,16 @@ package records
 import (
 	"fmt"
 	"slices"
+	"strconv"
 	"strings"
 	"sync"
 	"time"
 
+	"github.com/go-json-experiment/json/jsontext"
 	"github.com/google/uuid"
 
 	"marguerite/server/api"
+	"marguerite/server/internal/schema"
 )
 
 const (
@@ -60,21 +63,25 @@ func (s *Store) parseRecord(record *pushedRecord) error {
 	if len(record.document) > maxRecordBytes {
 		return fmt.Errorf("record has %d bytes, and the limit is %d", len(record.document), maxRecordBytes)
 	}
-	fields, err := s.Validator.Parse("Record", record.document)
+	var data jsontext.Value
+	// The visited values have passed validation, so parsing them cannot fail.
+	err := s.Validator.VisitObject("Record", record.document, func(name string, value jsontext.Value) {
+		switch name {
+		case "type":
+			record.key.recordType = string(schema.Unquote(value))
+		case "id":
+			record.key.id, _ = uuid.ParseBytes(schema.Unquote(value))
+		case "updatedAt":
+			// JSON may write an integer as 1e3 or 1000.0. The schema's maximum is exact in a float64.
+			updatedAt, _ := strconv.ParseFloat(string(value), 64)
+			record.updatedAt = int64(updatedAt)
+		case "data":
+			data = value
+		}
+	})
 	if err != nil {
 		return err
 	}
-	// The Record schema guarantees the types of these fields.
-	recordType, _ := fields["type"].(string)
-	id, _ := fields["id"].(string)
-	updatedAt, _ := fields["updatedAt"].(float64)
-
-	schemaName := strings.ToUpper(recordType[:1]) + recordType[1:]
-	if err := s.Validator.Validate(schemaName, fields["data"]); err != nil {
-		return err
-	}
-	record.updatedAt = int64(updatedAt)
-	record.key.recordType = recordType
-	record.key.id, err = uuid.Parse(id)
-	return err
+	schemaName := strings.ToUpper(record.key.recordType[:1]) + record.key.recordType[1:]
+	return s.Validator.Validate(schemaName, data)
 }

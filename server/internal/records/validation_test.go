@@ -1,6 +1,7 @@
 package records_test
 
 import (
+	"fmt"
 	"net/http"
 	"strings"
 	"testing"
@@ -51,6 +52,17 @@ func TestBadRecordDoesNotBlockItsBatch(t *testing.T) {
 		assert.NotEmpty(t, *response.Results[1].Reason, name)
 		assert.Equal(t, good, client.Pull(response.PreviousVersion).Records, name)
 	}
+}
+
+func TestRecordIsReadWhateverItsJSONStyle(t *testing.T) {
+	client := servertest.StartCluster(t).SignUp()
+	record := servertest.NewFixedCost("Rent")
+	restyled := fmt.Sprintf(`{ "data" : {"label":"Rent","amount":950.5,"frequency":"month","presetKey":null},
+		"updatedAt" :	1.0e3, "deleted": false, "id": "%s", "type": "fixed\u0043ost" }`, record.ID)
+
+	response := client.PushDocuments(restyled, record.Encode(), record.Revise("Earlier", 999).Encode())
+
+	assert.Equal(t, []api.PushResultStatus{accepted, stale, stale}, listStatuses(response))
 }
 
 func TestRecordAtTheSizeLimitIsAccepted(t *testing.T) {

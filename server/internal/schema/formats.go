@@ -9,6 +9,15 @@ import (
 	"github.com/google/uuid"
 )
 
+// formatValidators has nil for a format that any string meets.
+var formatValidators = map[string]func(string) error{
+	"":       nil,
+	"binary": nil,
+	"uuid":   validateUUID,
+	"date":   validateDate,
+	"email":  validateEmail,
+}
+
 // validateUUID accepts only the canonical form, because the app compares ids as strings.
 func validateUUID(value string) error {
 	const canonicalLength = 36

@@ -21,15 +21,19 @@ func createValidator(t *testing.T) *Validator {
 	return validator
 }
 
-func TestContractIsValidOpenAPI(t *testing.T) {
+func loadContract(t *testing.T) *openapi3.T {
+	t.Helper()
 	contract, err := openapi3.NewLoader().LoadFromData(api.Specification)
-
 	require.NoError(t, err)
-	assert.NoError(t, contract.Validate(t.Context()))
+	return contract
+}
+
+func TestContractIsValidOpenAPI(t *testing.T) {
+	assert.NoError(t, loadContract(t).Validate(t.Context()))
 }
 
 func TestEveryRecordTypeHasAClosedSchemaWithAllFieldsRequired(t *testing.T) {
-	schemas := createValidator(t).schemas
+	schemas := loadContract(t).Components.Schemas
 
 	for _, value := range schemas["RecordType"].Value.Enum {
 		recordType := value.(string)
@@ -44,16 +48,45 @@ func TestEveryRecordTypeHasAClosedSchemaWithAllFieldsRequired(t *testing.T) {
 func TestErrorNamesTheFieldAndNotItsValue(t *testing.T) {
 	document := `{"supplierId":null,"status":"draft","lines":[{"itemId":"private","qty":1}],"createdAt":0,"sentAt":null,"eventId":null}`
 
-	_, err := createValidator(t).Parse("Order", []byte(document))
+	err := createValidator(t).Validate("Order", []byte(document))
 
 	require.ErrorContains(t, err, "Order/lines/0/itemId")
 	assert.NotContains(t, err.Error(), "private")
 }
 
-func TestNullCharacterIsToldApartFromAnEscapedBackslash(t *testing.T) {
-	assert.True(t, containsNullCharacter([]byte(`"\u0000"`)))
-	assert.False(t, containsNullCharacter([]byte(`"\\u0000"`)))
-	assert.True(t, containsNullCharacter([]byte(`"\\\u0000"`)))
+func TestMalformedDocumentIsRefused(t *testing.T) {
+	validator := createValidator(t)
+
+	for _, document := range []string{
+		``, `{`, `{"password"`, `{"password":`, `{"password":"a"`, `{"password":"a",}`, `{"password":"a"]`, `{"password" "a"}`, `{1:"a"}`,
+		`{"password":"a"}{}`, `{"password":"a"}x`, `{"password":"a","p\u0061ssword":"b"}`,
+		`{"password":"\u0000"}`, `{"password":"\ud83c"}`, "{\"password\":\"\xff\"}",
+	} {
+		assert.Error(t, validator.Validate("DeleteAccountRequest", []byte(document)), document)
+	}
+}
+
+func TestEscapesAndWhitespaceAreAccepted(t *testing.T) {
+	document := " {\n" + `"p\u0061ssword" : "\\u0000 \ud83c\udf3c" } `
+
+	assert.NoError(t, createValidator(t).Validate("DeleteAccountRequest", []byte(document)))
+}
+
+func TestSchemaThatWouldNotBeEnforcedDoesNotCompile(t *testing.T) {
+	for _, definition := range []string{
+		`{"type":"number","multipleOf":2}`,
+		`{"type":"integer","enum":[1]}`,
+		`{"type":"string","format":"date-time"}`,
+		`{"type":"object","properties":{"name":{"type":"string"}}}`,
+		`{"nullable":true}`,
+	} {
+		var schema openapi3.Schema
+		require.NoError(t, schema.UnmarshalJSON([]byte(definition)))
+
+		_, err := compileRule(&schema)
+
+		assert.Error(t, err, definition)
+	}
 }
 
 func TestUUIDMustBeCanonical(t *testing.T) {
