@@ -39,7 +39,7 @@ export function renderClientSheet(context, { composition, costing }) {
   const taxValues = { ...format.taxTerms, rate: format.percent(pricing.vatRate, 3) };
 
   const body = html`<div class="showcase">
-      ${trustMarkup(renderCompositionSvg({ items: listPictureItems(pricing), size: 300 }))}
+      ${trustMarkup(renderCompositionSvg({ items: listPictureItems(pricing), size: 340 }))}
       <h1>${composition.name}</h1>
     </div>
     <div class="ingredients">${ingredients.map((entry) => renderIngredient(context, entry))}</div>

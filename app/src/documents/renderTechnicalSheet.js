@@ -31,7 +31,7 @@ function renderLine({ t, format }, line) {
   const { item, subComposition, unitPricing, qty } = line;
   const contents = unitPricing.ingredients
     .map((ingredient) => `${format.number(ingredient.qty, 3)} × ${ingredient.item.name}`)
-    .join(', ');
+    .join(' · ');
   const loss = item?.lossPct > 0 && t('sheet.loss', { loss: format.percent(item.lossPct, 1) });
   const mark = unitPricing.hasEstimate || unitPricing.hasMissingPrice ? ' *' : '';
   return html`<tr>

@@ -25,7 +25,7 @@ export function CompositionEditor({ initialComposition, isUnsavedDraft, costing 
   const isSaved = Boolean(composition.id);
   const isDeleted = isSaved && initialComposition.deleted;
   const hasLines = composition.lines.length > 0;
-  const canSell = Boolean(pricing) && hasLines && composition.kind === 'product';
+  const canSell = pricing?.priceTTC > 0 && hasLines && composition.kind === 'product';
 
   const sellAction = {
     label: t('sale.sellNow'),

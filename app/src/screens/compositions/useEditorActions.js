@@ -53,9 +53,7 @@ export function useEditorActions(editor, isUnsavedDraft) {
       composition: isDirty ? { ...composition, id: undefined } : composition,
       priceTTC: pricing.priceTTC,
       budgetTTC: budget?.limitTTC,
-      onUndo: id
-        ? undefined
-        : () => navigation.navigate('CompositionEditor', { draft: composition }),
+      onUndo: id ? undefined : () => navigation.push('CompositionEditor', { draft: composition }),
     });
     if (isSold && !id) leaveScreen();
   }
