@@ -201,6 +201,12 @@ test('the picker gives its room to the list while a quantity is typed', async ()
   expect(screen.getByRole('button', { name: 'Done' })).toBeVisible();
 });
 
+test('an unknown composition says that it cannot be found', async () => {
+  await renderApp({ route: { name: 'CompositionEditor', params: { id: 'unknown' } } });
+
+  expect(screen.getByText(/This can’t be found/)).toBeVisible();
+});
+
 test('leaving with changes asks first', async () => {
   await openSavedComposition();
   await press('Increase quantity of Rose');

@@ -12,6 +12,7 @@ import { useErrorMessage } from '../../hooks/useErrorMessage';
 import { useFormat } from '../../hooks/useFormat';
 import { useStoreMutation } from '../../hooks/useStoreMutation';
 import { useToast } from '../../hooks/useToast';
+import { useConfirmedClose } from '../catalogue/useConfirmedClose';
 
 /** Sets the pack price of `items`. An item whose field is left empty keeps its estimate. */
 export function ItemPricesSheet({ items, onClose }) {
@@ -21,9 +22,10 @@ export function ItemPricesSheet({ items, onClose }) {
   const getErrorMessage = useErrorMessage('compositions');
   const { isVatRegistered } = useSettings();
   const saving = useStoreMutation(saveItemPrices);
-  const { control, handleSubmit } = useForm({
+  const { control, formState, handleSubmit } = useForm({
     defaultValues: Object.fromEntries(items.map((item) => [item.id, null])),
   });
+  const closeSheet = useConfirmedClose(formState.isDirty, onClose);
 
   const submitForm = handleSubmit(async (packPrices) => {
     try {
@@ -44,7 +46,7 @@ export function ItemPricesSheet({ items, onClose }) {
   return (
     <BottomSheet
       title={t('prices.title')}
-      onClose={onClose}
+      onClose={closeSheet}
       footer={<Button label={t('prices.save', { count: items.length })} onPress={submitForm} />}
     >
       <AppText tone="secondary">

@@ -1,3 +1,9 @@
+function findWarningKey({ item, subComposition, unitPricing }) {
+  if ((item ?? subComposition).deleted) return 'line.deleted';
+  if (unitPricing.hasMissingPrice) return 'line.incomplete';
+  return unitPricing.hasEstimate ? 'line.estimate' : null;
+}
+
 /**
  * Returns a priced line's cost as ListRow's `subtitle` and `subtitleTone`.
  * @param {import('../../domain/compositionLines').PricedLine} line
@@ -8,18 +14,13 @@ export function describeLineCost({ t, format }, line) {
   if (!item && !subComposition) return { subtitle: t('line.waiting'), subtitleTone: 'warning' };
   if (item && !item.price) return { subtitle: t('line.noPrice'), subtitleTone: 'warning' };
 
-  const isUnconfirmed = unitPricing.hasEstimate || unitPricing.hasMissingPrice;
-  const parts = [
-    (item ?? subComposition).deleted && t('line.deleted'),
-    subComposition
-      ? t(`kinds.${subComposition.kind}`)
-      : t('line.unitCost', { cost: format.unitPrice(unitPricing.materialCost) }),
-    format.money(line.materialCost),
-    isUnconfirmed && t(unitPricing.hasMissingPrice ? 'line.incomplete' : 'line.estimate'),
-  ];
+  const warningKey = findWarningKey(line);
+  const description = subComposition
+    ? t(`kinds.${subComposition.kind}`)
+    : t('line.unitCost', { cost: format.unitPrice(unitPricing.materialCost) });
   return {
-    subtitle: parts.filter(Boolean).join(' · '),
-    subtitleTone: isUnconfirmed ? 'warning' : 'muted',
+    subtitle: `${warningKey ? t(warningKey) : description} · ${format.money(line.materialCost)}`,
+    subtitleTone: warningKey ? 'warning' : 'muted',
   };
 }
 
