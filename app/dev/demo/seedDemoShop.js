@@ -7,6 +7,7 @@ import { saveSupplier } from '../../src/db/supplierRepository';
 import { DEMO_CONTACT_DETAILS, DEMO_FIXED_COSTS, DEMO_SETTINGS, DEMO_SUPPLIERS } from './demoData';
 import { seedCompositions, seedItems } from './seedCatalogue';
 import { seedHistory } from './seedHistory';
+import { seedSpecialSales } from './seedSpecialSales';
 
 const YEAR_MS = 365 * 24 * 60 * 60 * 1000;
 
@@ -26,6 +27,7 @@ export function seedDemoShop(store, language = 'en') {
     await seedItems(db, language);
     const compositions = await seedCompositions(db, language);
     await seedHistory(db, { compositions, suppliers });
+    await seedSpecialSales(db, { product: compositions.winterBlush, language });
     await saveSentOrder(db, {
       supplierId: suppliers.sundries.id,
       lines: [
