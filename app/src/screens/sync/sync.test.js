@@ -86,6 +86,27 @@ describe('the sync status', () => {
   });
 });
 
+describe('the banner on Home', () => {
+  test('opens the sync status while changes wait offline', async () => {
+    const app = await renderApp();
+    await addItemOffline(app);
+
+    await pressControl(/Offline · 2 changes waiting/);
+
+    await waitForRoute(app, 'SyncStatus');
+  });
+
+  test('stays hidden while offline with nothing to send', async () => {
+    const { services, syncEngine } = await renderApp();
+
+    await runAndSettle(() => services.setOnline(false));
+    await runAndSettle(syncEngine.syncNow);
+
+    expect(syncEngine.getStatus().state).toBe('offline');
+    expect(screen.queryByText(/Offline/)).toBeNull();
+  });
+});
+
 describe('a 401 with a queue', () => {
   async function expireSessionWithQueue() {
     const app = await renderApp();
