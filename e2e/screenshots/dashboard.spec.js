@@ -56,18 +56,35 @@ test('a running shop', async ({ openDevice, t, language, capture }) => {
   await goBack();
   await choosePeriodKind(page, t, 'week');
   await capture('analysis-week');
+  await choosePeriodKind(page, t, 'year');
+  await openPeriodPicker(page, t);
+  await page
+    .getByRole('dialog')
+    .getByRole('button', { name: /^\d{4}/ })
+    .last()
+    .click();
+  await capture('analysis-year');
+  await goBack();
+
+  await choosePeriodKind(page, t, 'year');
+  await capture('home-year');
+  await choosePeriodKind(page, t, 'month');
+  await openPeriodPicker(page, t);
+  await page.getByRole('dialog').getByRole('button').last().click();
+  await capture('home-not-reached');
 });
 
 test('a new shop', async ({ openDevice, t, capture }) => {
   const page = await openDevice();
   await signUp(page, t, createCredentials());
   await completeSetup(page, t);
+  await expect(page.getByText(t('dashboard:firstSteps.title'))).toBeVisible();
   await capture('home-new');
 
   await pressButton(page, t('dashboard:gauge.locked.title'));
   await capture('paywall');
-  await scrollToEnd(page);
   await pressButton(page, t('premium:restore'));
+  await scrollToEnd(page);
   await capture('paywall-error');
   await pressButton(page, t('premium:startTrial', { dayCount: 14 }));
   await expect(page.getByText(t('dashboard:gauge.noFixedCosts'))).toBeVisible();

@@ -1,6 +1,4 @@
-import { toDateString } from './calendar';
 import { sumBy } from './collections';
-import { findPriceOnDate, getUnitPrice } from './prices';
 import { roundTo } from './rounding';
 
 /** Under this many stems or pieces sold and discarded, one bad bunch would decide the rate. */
@@ -24,16 +22,12 @@ export function measureLossPct(discardedQty, soldQty) {
 /**
  * One item's waste. Each discard costs the purchase price in force on its date, before loss.
  * @param {object} input
- * @param {{at: number, qty: number}[]} input.discards
- * @param {import('./prices').PriceEntry[]} input.priceEntries Oldest first.
+ * @param {{qty: number, unitPrice: number}[]} input.discards
  * @param {boolean} input.isReliable False when `soldQty` misses many sales.
  */
-export function summarizeWaste({ item, discards, soldQty, priceEntries, isReliable }) {
+export function summarizeWaste({ item, discards, soldQty, isReliable }) {
   const discardedQty = sumBy(discards, (discard) => discard.qty);
-  const discardedCost = sumBy(discards, ({ at, qty }) => {
-    const price = findPriceOnDate(priceEntries, toDateString(at));
-    return price ? qty * getUnitPrice(price) : 0;
-  });
+  const discardedCost = sumBy(discards, ({ qty, unitPrice }) => qty * unitPrice);
   const measuredLossPct = measureLossPct(discardedQty, soldQty);
   const isAdoptable = measuredLossPct !== null && measuredLossPct <= MAX_LOSS_PCT;
   return {

@@ -1,12 +1,12 @@
-import { parseDate, shiftDate } from '../../domain/calendar';
+import { parseDate, shiftDate, toDateString } from '../../domain/calendar';
 import { groupBy, sumBy } from '../../domain/collections';
 import { removeNoise } from '../../domain/rounding';
 import { summarizeSales } from '../../domain/salesSummary';
 import { hasTooManyUnlinkedSales, summarizeWaste } from '../../domain/waste';
-import { getPriceHistories } from '../priceRepository';
 import { getEntities } from '../recordStore/readRecords';
 import { listDailyTotals } from '../salesTotalsRepository';
 import { getSettings } from '../settingsRepository';
+import { listUnitPricesOnDates } from './listUnitPricesOnDates';
 
 const OUTFLOW_IN_RANGE = 'deleted = 0 AND delta < 0 AND at >= ? AND at < ?';
 
@@ -14,12 +14,15 @@ function getTimeRange({ start, end }) {
   return [parseDate(start).getTime(), parseDate(shiftDate(end, 1)).getTime()];
 }
 
-function listDiscards(db, timeRange) {
-  return db.getAll(
+async function listDiscards(db, timeRange) {
+  const moves = await db.getAll(
     `SELECT item_id AS itemId, at, -delta AS qty FROM stock_moves
      WHERE cause IN ('discarded', 'damagedOnDelivery') AND ${OUTFLOW_IN_RANGE}`,
     timeRange,
   );
+  const lookups = moves.map(({ itemId, at }) => ({ itemId, date: toDateString(at) }));
+  const unitPrices = await listUnitPricesOnDates(db, lookups);
+  return moves.map((move, index) => ({ ...move, unitPrice: unitPrices[index] ?? 0 }));
 }
 
 // Sold = all outflows − manual ones. Filtering on `reason` instead would leave the covering index
@@ -44,7 +47,6 @@ export async function loadWaste(db, period) {
   const discardsByItemId = groupBy(await listDiscards(db, timeRange), (move) => move.itemId);
   const itemIds = [...discardsByItemId.keys()];
   const soldQuantities = await getSoldQuantities(db, itemIds, timeRange);
-  const priceHistories = await getPriceHistories(db, itemIds);
   const sales = summarizeSales(await listDailyTotals(db, period), await getSettings(db));
   const isReliable = !hasTooManyUnlinkedSales(sales.estimatedSharePct);
 
@@ -54,7 +56,6 @@ export async function loadWaste(db, period) {
         item,
         discards: discardsByItemId.get(item.id),
         soldQty: soldQuantities.get(item.id),
-        priceEntries: priceHistories.get(item.id) ?? [],
         isReliable,
       }),
     )

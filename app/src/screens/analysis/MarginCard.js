@@ -21,7 +21,7 @@ export function MarginCard({ analysis }) {
       <Row isSpread>
         <Stat
           size="small"
-          label={t('summary.salesHT', { taxName: format.taxName })}
+          label={t('summary.salesHT', format.taxTerms)}
           value={format.money(salesHT)}
         />
         <Stat size="small" label={t('summary.marginPct')} value={format.percent(marginPct)} />

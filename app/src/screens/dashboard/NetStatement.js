@@ -50,7 +50,7 @@ export function NetStatement({ statement, period, isProjected = false }) {
       </Card>
       <Card>
         <ValueRow
-          label={t('net.lines.salesHT', { taxName: format.taxName })}
+          label={t('net.lines.salesHT', format.taxTerms)}
           value={format.money(statement.salesHT)}
         />
         {renderDeduction('materialCost')}

@@ -1,17 +1,21 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { AppText, Icon, Row, SegmentedControl, Touchable } from '../../components';
 import { Sizes, Spacing } from '../../constants/theme';
 import { PeriodPickerSheet } from './PeriodPickerSheet';
 import { usePeriodLabel } from './usePeriodLabel';
 
 const KINDS = ['week', 'month', 'year'];
+const MIN_WIDE_WINDOW_WIDTH = 390;
 
 /** A longer label takes smaller type, so that the control beside it never moves. */
-function getLabelProps(label) {
+function getLabelProps(label, windowWidth) {
   if (label.length <= 7) return { variant: 'title', numberOfLines: 1 };
-  if (label.length <= 9) return { variant: 'figureSmall', numberOfLines: 1 };
+  if (label.length <= 9) {
+    const variant = windowWidth < MIN_WIDE_WINDOW_WIDTH ? 'heading' : 'figureSmall';
+    return { variant, numberOfLines: 1 };
+  }
   return { variant: 'heading', numberOfLines: 2 };
 }
 
@@ -19,6 +23,7 @@ function getLabelProps(label) {
 export function PeriodSelector({ period, currentPeriod, onKindChange, onPeriodChange, style }) {
   const { t } = useTranslation('dashboard');
   const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const { width } = useWindowDimensions();
   const label = usePeriodLabel(currentPeriod)(period);
 
   function handleSelect(newPeriod) {
@@ -33,7 +38,7 @@ export function PeriodSelector({ period, currentPeriod, onKindChange, onPeriodCh
         onPress={() => setIsPickerOpen(true)}
         style={styles.button}
       >
-        <AppText adjustsFontSizeToFit {...getLabelProps(label)} style={styles.label}>
+        <AppText adjustsFontSizeToFit {...getLabelProps(label, width)} style={styles.label}>
           {label}
         </AppText>
         <Icon name="chevron-down" size={16} tone="primary" />

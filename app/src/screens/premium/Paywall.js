@@ -44,7 +44,6 @@ export function Paywall({ feature, onUnlock }) {
       {!isSubscribed && (
         <PlanList query={plansQuery} selectedPlan={plan} onSelect={setSelectedPlan} />
       )}
-      <BenefitList />
       <Button
         variant="text"
         label={t('restore')}
@@ -52,6 +51,7 @@ export function Paywall({ feature, onUnlock }) {
         isDisabled={Boolean(request.pendingMethod)}
         onPress={() => request.sendRequest({ method: 'restore' })}
       />
+      <BenefitList />
       <AppText variant="micro" tone="muted" align="center">
         {t('terms')}
       </AppText>

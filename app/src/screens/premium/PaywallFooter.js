@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components';
+import { useSettings } from '../../context/SettingsContext';
 import { TRIAL_DAY_COUNT } from '../../domain/entitlement';
 import { useEntitlement } from '../../hooks/useEntitlement';
 import { useFormat } from '../../hooks/useFormat';
-import { useSettings } from '../../context/SettingsContext';
 
 export function PaywallFooter({ plan, request: { sendRequest, pendingMethod } }) {
   const { t } = useTranslation('premium');

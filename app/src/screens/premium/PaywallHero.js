@@ -6,6 +6,7 @@ import { HeroCard } from '../../components/HeroCard';
 import { HeroFooter } from '../../components/HeroFooter';
 import { Colors, Spacing } from '../../constants/theme';
 import { toDateString } from '../../domain/calendar';
+import { TRIAL_DAY_COUNT } from '../../domain/entitlement';
 import { useEntitlement } from '../../hooks/useEntitlement';
 import { useFormat } from '../../hooks/useFormat';
 
@@ -20,7 +21,11 @@ export function PaywallHero({ feature }) {
     if (status === 'trial' && remainingDayCount === 0) return t('status.lastTrialDay');
     if (status === 'subscribed' && endsAt === null) return t('status.unlimited');
     const date = endsAt && format.longDate(toDateString(endsAt));
-    return t(`status.${status}`, { date, count: remainingDayCount ?? undefined });
+    return t(`status.${status}`, {
+      date,
+      count: remainingDayCount ?? undefined,
+      dayCount: TRIAL_DAY_COUNT,
+    });
   }
 
   return (

@@ -45,6 +45,19 @@ test('a refusal shows an error and keeps the last known entitlement', async () =
   expect(screen.getByText(/^3 days left/)).toBeOnTheScreen();
 });
 
+test('the other requests wait during a slow reply', async () => {
+  const { services } = await renderApp({ route: PAYWALL });
+  await screen.findByText('Yearly');
+  const reply = Promise.withResolvers();
+  services.billing.startTrial = () => reply.promise;
+
+  await pressButton('Start my 14-day free trial');
+
+  expect(screen.getByRole('button', { name: /^Subscribe for/ })).toBeDisabled();
+  expect(screen.getByRole('button', { name: 'Restore purchases' })).toBeDisabled();
+  await runAndSettle(() => reply.reject(new Error('timeout')));
+});
+
 test('Restore brings back the subscription of the store account', async () => {
   const { services } = await renderApp({ route: PAYWALL });
   services.billing.setEntitlement({ premium: true, expiresAt: TEST_TIME + DAY_MS });
