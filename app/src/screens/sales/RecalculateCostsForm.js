@@ -40,7 +40,7 @@ export function RecalculateCostsForm({ presets, today }) {
     if (saleCount === 0) return <Banner message={t('recalculate.noSales')} />;
     return (
       <Card>
-        <ValueRow label={t('title')} value={format.number(saleCount)} />
+        <ValueRow label={t('recalculate.saleCount')} value={format.number(saleCount)} />
         <ValueRow label={t('materialCost')} value={format.money(materialCost + estimatedCost)} />
         <Divider />
         <ValueRow label={t('margin')} value={format.money(margin)} isTotal />

@@ -66,7 +66,7 @@ export function SalesHistoryScreen({ navigation }) {
     <Screen
       title={t('history.title')}
       isScrollable={false}
-      addAction={query.data?.days.length > 0 ? addAction : undefined}
+      action={{ ...addAction, icon: 'add', isIconOnly: true }}
     >
       <QueryView query={query}>{renderHistory}</QueryView>
     </Screen>

@@ -1,4 +1,5 @@
 import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 import { renderApp, runAndSettle } from '../../../test/renderApp';
 import { pressControl, typeText, waitForRoute } from '../../../test/screenActions';
 import { addComposition, addItem, addSale, readItem } from '../../../test/shopBuilders';
@@ -7,6 +8,8 @@ import { updateRecords } from '../../db/recordStore/saveRecords';
 
 const SALES_TAB = { name: 'Sales' };
 const TILE = 'Sell Bouquet, €36.00';
+// React Navigation gives its tabs the button role on iOS.
+const TAB_ROLE = Platform.select({ ios: 'button', android: 'tab' });
 
 const listSales = ({ store }) =>
   store.read((db) => selectEntities(db, 'sale', 'WHERE deleted = 0'));
@@ -43,7 +46,7 @@ describe('one-tap sales', () => {
   test('from Home, a sale takes 2 taps', async () => {
     const app = await renderApp({ seed: seedShop });
 
-    await pressControl('Sales');
+    await pressControl('Sales', TAB_ROLE);
     await pressControl(TILE);
 
     expect(await listSales(app)).toMatchObject([{ qty: 1, totalTTC: 36, materialCostHT: 10 }]);
@@ -103,6 +106,15 @@ describe('one-tap sales', () => {
     await pressControl(/^Fix Bouquet/);
 
     await waitForRoute(app, 'CompositionEditor');
+    expect(await listSales(app)).toEqual([]);
+  });
+
+  test('a product with no price asks for the total', async () => {
+    const app = await renderApp({ seed: (store) => addComposition(store), route: SALES_TAB });
+
+    await pressControl('Sell Bouquet, €0.00');
+
+    expect(await screen.findByLabelText('Total with VAT')).toHaveDisplayValue('');
     expect(await listSales(app)).toEqual([]);
   });
 
