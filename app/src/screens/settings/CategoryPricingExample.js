@@ -31,7 +31,7 @@ export function CategoryPricingExample({ settings }) {
       <Divider />
       <ValueRow
         label={t(settings.isVatRegistered ? 'categoryPricing.priceHT' : 'categoryPricing.price', {
-          tax: format.taxName,
+          ...format.taxTerms,
         })}
         value={format.money(priceHT)}
         isTotal

@@ -22,7 +22,7 @@ export function PricingFields() {
       <AppText variant="label" tone="secondary">
         {t(settings.vatRate ? 'pricing.exampleBeforeTax' : 'pricing.example', {
           cost: format.wholeMoney(EXAMPLE_COST),
-          tax: format.taxName,
+          ...format.taxTerms,
         })}
       </AppText>
       {PRICING_METHODS.map((method) => (
