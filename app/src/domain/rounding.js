@@ -28,3 +28,8 @@ export function roundUp(value) {
 export function roundDown(value) {
   return Math.floor(removeNoise(value));
 }
+
+/** Writes an amount with a point and two decimals, for files. Screens use the locale's format. */
+export function formatCents(amount) {
+  return roundMoney(amount).toFixed(2);
+}

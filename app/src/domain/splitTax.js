@@ -1,0 +1,29 @@
+import { sumBy } from './collections';
+import { roundMoney } from './rounding';
+import { removeTax } from './tax';
+
+/**
+ * Gives each group of sales whole-cent `amountHT`, `tax` and `amountTTC`. Rounding the running total
+ * rather than each amount makes the groups add up to the app's own total, however they are grouped.
+ * @param {{totalTTC: number, vatRate: number}[]} groups Sorted by `vatRate`, then by date, so that
+ *   each rate and each day also stays within a cent of its exact total.
+ */
+export function splitTax(groups) {
+  let runningHT = 0;
+  let runningTTC = 0;
+  return groups.map((group) => {
+    const previousHT = roundMoney(runningHT);
+    const previousTTC = roundMoney(runningTTC);
+    runningHT += removeTax(group.totalTTC, group.vatRate);
+    runningTTC += group.totalTTC;
+    const amountHT = roundMoney(roundMoney(runningHT) - previousHT);
+    const amountTTC = roundMoney(roundMoney(runningTTC) - previousTTC);
+    return { ...group, amountHT, tax: roundMoney(amountTTC - amountHT), amountTTC };
+  });
+}
+
+/** Adds up entries that have an `amountHT`, a `tax` (null if unknown) and an `amountTTC`. */
+export function sumAmounts(entries) {
+  const sumField = (field) => roundMoney(sumBy(entries, (entry) => entry[field] ?? 0));
+  return { amountHT: sumField('amountHT'), tax: sumField('tax'), amountTTC: sumField('amountTTC') };
+}
