@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { createFakeBilling } from '../dev/fakeBilling';
+import { createFakeNotifications } from '../dev/fakeNotifications';
 import { createFakeImageStore } from './fakeImageStore';
 import { createFakeTextReader } from './fakeTextReader';
 import { createFakeDatabases } from './fakes/createFakeDatabases';
@@ -27,6 +28,7 @@ export function createTestServices({ server, clock, language = 'en' }) {
     imageStore: createFakeImageStore(),
     lifecycle,
     locale: { getLanguageCodes: () => [language], getRegionCode: () => 'FR' },
+    notifications: createFakeNotifications(),
     openSocket: network.openSocket,
     preferences: createFakePreferences(),
     printer,

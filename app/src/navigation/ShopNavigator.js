@@ -5,12 +5,22 @@ import { getSettings } from '../db/settingsRepository';
 import { useAccountLanguageSync } from '../hooks/useAccountLanguageSync';
 import { useStoreQuery } from '../hooks/useStoreQuery';
 import { LoadingScreen } from '../screens/auth/LoadingScreen';
+import { ReminderScheduler } from '../screens/reminders/ReminderScheduler';
 import { SetupScreen } from '../screens/setup/SetupScreen';
 import { AppNavigationContainer } from './AppNavigationContainer';
 import { stackRoutes } from './stackRoutes';
 import { TabNavigator } from './TabNavigator';
 
 const Stack = createNativeStackNavigator();
+
+function ShopTabs() {
+  return (
+    <>
+      <TabNavigator />
+      <ReminderScheduler />
+    </>
+  );
+}
 
 export function ShopNavigator({ navigationRef }) {
   useAccountLanguageSync();
@@ -32,7 +42,7 @@ export function ShopNavigator({ navigationRef }) {
       <AppNavigationContainer ref={navigationRef}>
         <Stack.Navigator screenOptions={{ headerShown: false }}>
           {settings ? (
-            <Stack.Screen name="Tabs" component={TabNavigator} />
+            <Stack.Screen name="Tabs" component={ShopTabs} />
           ) : (
             <Stack.Screen name="Setup" component={SetupScreen} />
           )}

@@ -10,6 +10,7 @@ import { imagePicker } from './imagePicker';
 import { imageStore } from './imageStore';
 import { lifecycle } from './lifecycle';
 import { locale } from './locale';
+import { notifications } from './notifications';
 import { printer } from './printer';
 import { sharing } from './sharing';
 import { openSocket } from './socket';
@@ -31,6 +32,7 @@ export function createDeviceServices({ apiUrl, billing }) {
     imageStore,
     lifecycle,
     locale,
+    notifications,
     openSocket: (token) => openSocket(apiUrl, token),
     preferences: AsyncStorage,
     printer,

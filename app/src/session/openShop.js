@@ -55,6 +55,7 @@ export async function openShop({ services, session, isNewAccount, onUnauthorized
       await services.databases.remove(databaseName);
       await services.imageStore.removeAccountImages(accountId);
       await services.files.removeTemporaryFiles();
+      await services.notifications.replaceReminders([]);
     },
   };
 }

@@ -1,1 +1,3 @@
-export const remindersRoutes = [];
+import { RemindersScreen } from './RemindersScreen';
+
+export const remindersRoutes = [{ name: 'Reminders', component: RemindersScreen }];
