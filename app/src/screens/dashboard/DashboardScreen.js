@@ -10,7 +10,6 @@ import { LowStockCard } from './LowStockCard';
 import { NetInPocketCard } from './NetInPocketCard';
 import { PeriodSelector } from './PeriodSelector';
 import { SeasonalSection } from './SeasonalSection';
-import { UnlinkedSalesBanner } from './UnlinkedSalesBanner';
 import { useShopOverview } from './useShopOverview';
 
 export function DashboardScreen() {
@@ -25,7 +24,6 @@ export function DashboardScreen() {
         {(result) => (
           <>
             <GaugeCard result={result} />
-            <UnlinkedSalesBanner sharePct={result.estimatedSharePct} />
             <QueryView query={overviewQuery}>
               {({ firstSteps, lowStockCount, seasonalItems, promotions }) => (
                 <>

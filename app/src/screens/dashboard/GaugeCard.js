@@ -8,6 +8,7 @@ import { GaugeDial } from './GaugeDial';
 import { GaugeFigures } from './GaugeFigures';
 import { GaugeMessage } from './GaugeMessage';
 import { GaugeSummary } from './GaugeSummary';
+import { UnlinkedSalesLink } from './UnlinkedSalesLink';
 
 /** The gauge, in one of three states: locked, waiting for fixed costs, or running. */
 export function GaugeCard({ result }) {
@@ -70,7 +71,10 @@ export function GaugeCard({ result }) {
   return (
     <HeroCard>
       {renderDial()}
-      <HeroFooter>{renderFooter()}</HeroFooter>
+      <HeroFooter>
+        {renderFooter()}
+        <UnlinkedSalesLink tone="onPrimary" sharePct={result.estimatedSharePct} />
+      </HeroFooter>
     </HeroCard>
   );
 }

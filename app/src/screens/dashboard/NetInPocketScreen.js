@@ -5,7 +5,7 @@ import { loadPeriodResult } from '../../db/dashboard/loadPeriodResult';
 import { usePeriodQuery } from '../../hooks/usePeriodQuery';
 import { NetStatement } from './NetStatement';
 import { PeriodSelector } from './PeriodSelector';
-import { UnlinkedSalesBanner } from './UnlinkedSalesBanner';
+import { UnlinkedSalesLink } from './UnlinkedSalesLink';
 
 export function NetInPocketScreen({ navigation, route }) {
   const { t } = useTranslation('dashboard');
@@ -38,7 +38,7 @@ export function NetInPocketScreen({ navigation, route }) {
             ) : (
               <NetStatement statement={statement} period={period} />
             )}
-            <UnlinkedSalesBanner sharePct={estimatedSharePct} />
+            <UnlinkedSalesLink sharePct={estimatedSharePct} />
             <RowCard>
               <ListRow
                 icon="wallet"

@@ -113,7 +113,7 @@ test('Home names the share of sales whose cost is estimated', async () => {
 
   await runAndSettle(() => addSale(store, { rawName: 'Plant', totalTTC: 600 }));
 
-  expect(await screen.findByText(/^The cost of 25% of these sales/)).toBeOnTheScreen();
+  expect(await screen.findByText('Cost estimated on 25% of sales: link them')).toBeOnTheScreen();
 });
 
 test('a free user opens the net in pocket line by line', async () => {
