@@ -24,8 +24,10 @@ async function getMoveTimes(db, purchase) {
   const keptTimes = new Map(keptMoves.map((move) => [move.itemId, move.at]));
   const arrivalTime = Math.min(getMoveTime(purchase.date, db.now), ...keptTimes.values());
   const levels = await getStockLevels(db, listItemIds(purchase));
+  // A count's timestamp can be slightly ahead of `db.now`, but a purchase arriving now follows it.
+  const isBackdated = arrivalTime < db.now;
   const countedItemIds = listItemIds(purchase).filter(
-    (id) => !keptTimes.has(id) && levels.get(id)?.countedAt >= arrivalTime,
+    (id) => isBackdated && !keptTimes.has(id) && levels.get(id)?.countedAt >= arrivalTime,
   );
   return { keptTimes, arrivalTime, countedItemIds };
 }

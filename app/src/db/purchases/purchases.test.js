@@ -37,6 +37,12 @@ test.each([
   await expect(buyRoses({ lines })).rejects.toMatchObject({ code });
 });
 
+test('a purchase dated today raises no question about a count that was just saved', async () => {
+  const { id: itemId } = await addItem(store, { openingStock: 50 });
+  const lines = [{ itemId, qty: 1, unitsPerPack: 10, unitPriceHT: 10 }];
+  expect((await store.read((db) => loadPurchaseQuestions(db, { lines }))).countedItems).toEqual([]);
+});
+
 describe('a price jump', () => {
   async function listJumps(unitPriceHT, id) {
     const lines = [{ itemId: rose.id, qty: 1, unitsPerPack: 10, unitPriceHT }];
