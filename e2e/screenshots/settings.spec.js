@@ -34,6 +34,6 @@ test('More and Settings', async ({ openDevice, t, capture, language }) => {
   await openSection('tax');
   await press(t('setup:country.currency'));
   await page.getByLabel(t('common:actions.search')).fill('CHF');
-  await press('CHF');
+  await press(/^CHF · /);
   await capture('tax-new-currency');
 });

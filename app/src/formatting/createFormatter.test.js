@@ -58,3 +58,15 @@ test.each([
 ])('the locale for %s in %s is %s', (language, country, expected) => {
   expect(getLocale(language, country)).toBe(expected);
 });
+
+test.each([
+  ['money', 5188.5, '5 189 FCFP'],
+  ['signedMoney', 120, '+120 FCFP'],
+  ['unitPrice', 133.33, '133 FCFP'],
+  ['unitPrice', 0.44, '0,44 FCFP'],
+  ['moneyInput', 1200, '1200'],
+])('%s(%p) is %p in a currency without a minor unit', (method, value, expected) => {
+  const formatter = createFormatter({ locale: 'fr-FR', currency: 'XPF' });
+
+  expect(formatter[method](value).replace(/\s/g, ' ')).toBe(expected);
+});

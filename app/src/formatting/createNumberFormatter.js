@@ -1,13 +1,16 @@
+import { getMoneyDecimals } from '../constants/currencies';
 import { roundTo } from '../domain/rounding';
 import { createIntlCache } from './createIntlCache';
 
 const MINUS_SIGN = '−';
 const NO_VALUE = '—';
+const GROUPING_COMMA_PATTERN = /^\s*[-−]?[1-9]\d{0,2},\d{3}(?!\d)/;
 
 /** The number half of createFormatter. A value that is null or not finite gives a dash. */
 export function createNumberFormatter(locale, currency) {
   const getFormat = createIntlCache(Intl.NumberFormat, locale);
   const currencyStyle = { style: 'currency', currency };
+  const moneyDecimals = getMoneyDecimals(currency);
 
   // The sign is added here because Hermes on iOS has no `signDisplay`.
   function formatValue(value, { minimumDecimals = 0, decimals, isSigned = false, ...options }) {
@@ -27,7 +30,30 @@ export function createNumberFormatter(locale, currency) {
   }
 
   function formatMoney(amount, options) {
-    return formatValue(amount, { ...currencyStyle, minimumDecimals: 2, decimals: 2, ...options });
+    return formatValue(amount, {
+      ...currencyStyle,
+      minimumDecimals: moneyDecimals,
+      decimals: moneyDecimals,
+      ...options,
+    });
+  }
+
+  /** As `formatMoney`, with more decimals under 10 minor units, where one unit is too coarse. */
+  function formatUnitPrice(amount) {
+    const isSmall = Math.abs(amount) < 10 / 10 ** moneyDecimals;
+    if (!isSmall) return formatMoney(amount);
+    return formatMoney(amount, { decimals: moneyDecimals === 0 ? 2 : 3 });
+  }
+
+  /** The editable text of a number, without grouping; empty for null. */
+  function formatInput(value, minimumDecimals = 0) {
+    if (!Number.isFinite(value)) return '';
+    return formatValue(value, { minimumDecimals, decimals: 4, useGrouping: false });
+  }
+
+  /** True for "1,200" in a locale with a decimal point, where it may mean 1200 or 1.2. */
+  function isAmbiguousInput(text) {
+    return GROUPING_COMMA_PATTERN.test(text) && formatInput(0.5).includes('.');
   }
 
   function formatWholeMoney(amount) {
@@ -41,21 +67,18 @@ export function createNumberFormatter(locale, currency) {
 
   return {
     getCurrencySymbol,
+    isAmbiguousInput,
     money: (amount) => formatMoney(amount),
     wholeMoney: formatWholeMoney,
     signedMoney: (amount) => formatMoney(amount, { isSigned: true }),
-    /** As `money`, with a third decimal under 0.10, where a cent is too coarse. */
-    unitPrice: (amount) => formatMoney(amount, { decimals: Math.abs(amount) < 0.1 ? 3 : 2 }),
+    unitPrice: formatUnitPrice,
     number: (value, decimals = 2) => formatValue(value, { decimals }),
     signedNumber: (value, decimals = 2) => formatValue(value, { decimals, isSigned: true }),
     /** `value` is a percentage: 20 gives "20%". */
     percent: (value, decimals = 0) => formatValue(value, { style: 'percent', decimals }),
     signedPercent: (value, decimals = 0) =>
       formatValue(value, { style: 'percent', decimals, isSigned: true }),
-    /** The editable text of a number, without grouping; empty for null. */
-    input: (value, minimumDecimals = 0) =>
-      Number.isFinite(value)
-        ? formatValue(value, { minimumDecimals, decimals: 4, useGrouping: false })
-        : '',
+    input: (value) => formatInput(value),
+    moneyInput: (amount) => formatInput(amount, moneyDecimals),
   };
 }

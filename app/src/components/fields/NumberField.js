@@ -23,13 +23,15 @@ export function NumberField({
 }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const hasInvalidTextRef = useRef(false);
+  const invalidTextRef = useRef('');
 
   function validateNumber(number, formValues) {
     if (Number.isFinite(number)) {
       const error = findNumberError(number, { ...limits, isInteger });
       if (error) return t(error.key, { limit: format.number(error.limit, 4) });
-    } else if (hasInvalidTextRef.current) {
+    } else if (format.isAmbiguousInput(invalidTextRef.current)) {
+      return t('validation.ambiguousComma');
+    } else if (invalidTextRef.current) {
       return t('validation.number');
     } else if (isRequired) {
       return t('validation.required');
@@ -44,11 +46,11 @@ export function NumberField({
 
   // A number set by the form replaces the invalid text.
   useEffect(() => {
-    if (Number.isFinite(value)) hasInvalidTextRef.current = false;
+    if (Number.isFinite(value)) invalidTextRef.current = '';
   }, [value]);
 
   function handleChange(number, text) {
-    hasInvalidTextRef.current = number === null && text.trim() !== '';
+    invalidTextRef.current = number === null ? text.trim() : '';
     onChange(number);
     onValueChange?.(number);
   }

@@ -20,7 +20,7 @@ function getCurrencyProps(format) {
 
 /**
  * An Input for a number outside a form. `onChange(number, text)` receives null when the text is
- * empty or not a number. `isMoney` adds the currency symbol and shows two decimals.
+ * empty, ambiguous or not a number. `isMoney` adds the currency's symbol and decimals.
  */
 export function NumberInput({
   value,
@@ -31,19 +31,23 @@ export function NumberInput({
   ...inputProps
 }) {
   const format = useFormat();
-  const formattedValue = format.input(value, isMoney ? 2 : 0);
+  const formattedValue = isMoney ? format.moneyInput(value) : format.input(value);
   const [text, setText] = useState(formattedValue);
   const [previousValue, setPreviousValue] = useState(value);
+
+  function parseText(typedText) {
+    return format.isAmbiguousInput(typedText) ? null : parseDecimal(typedText);
+  }
 
   // A value set from outside replaces the text; the echo of a keystroke ("4," as 4) does not.
   if (!Object.is(value, previousValue)) {
     setPreviousValue(value);
-    if (parseDecimal(text) !== value) setText(formattedValue);
+    if (parseText(text) !== value) setText(formattedValue);
   }
 
   function handleChangeText(nextText) {
     setText(nextText);
-    onChange(parseDecimal(nextText), nextText);
+    onChange(parseText(nextText), nextText);
   }
 
   return (

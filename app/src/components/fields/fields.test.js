@@ -43,6 +43,8 @@ function pressLabel(label) {
 describe('NumberField', () => {
   test.each([
     ['4,20', 4.2],
+    ['0,125', 0.125],
+    ['1.200', 1.2],
     ['0', 0],
     ['', null],
   ])('submits %p as %p', async (text, expected) => {
@@ -56,6 +58,7 @@ describe('NumberField', () => {
 
   test.each([
     ['4..2', {}, 'Enter a number, such as 12 or 4.50.'],
+    ['1,200', {}, 'Leave out the comma for thousands, or use a point for decimals.'],
     ['', { isRequired: true }, 'Fill this in.'],
     ['91', { limits: { maximum: 90 } }, 'Enter 90 or less.'],
     ['-1', { limits: { minimum: 0 } }, 'Enter 0 or more.'],
@@ -69,6 +72,16 @@ describe('NumberField', () => {
 
     expect(screen.getByText(message)).toBeOnTheScreen();
     expect(onSubmit).not.toHaveBeenCalled();
+  });
+
+  test('reads a comma before three digits as the decimal mark in French', async () => {
+    const onSubmit = jest.fn();
+    await renderWithKit(<Form field={NumberField} onSubmit={onSubmit} />, { language: 'fr' });
+
+    await typeText('9,975');
+    await pressLabel('Save');
+
+    expect(onSubmit).toHaveBeenCalledWith(9.975);
   });
 
   test('keeps a trailing decimal mark while typing', async () => {

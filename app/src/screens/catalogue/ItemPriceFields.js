@@ -40,7 +40,7 @@ export function ItemPriceFields({ form, estimate, isPriceRequired = false }) {
           name="packPrice"
           label={t(`form.packPrice.${unit}`)}
           hint={estimate ? t('form.estimateHint') : priceHint}
-          placeholder={format.input(estimatedPackPrice, 2)}
+          placeholder={format.moneyInput(estimatedPackPrice)}
           limits={fieldLimits.PriceHistory.packPrice}
           isRequired={isPriceRequired}
           isMoney

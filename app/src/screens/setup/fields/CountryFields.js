@@ -3,17 +3,19 @@ import { useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { PickerField } from '../../../components';
 import { getCountry, listCountries } from '../../../constants/countries';
+import { listCurrencies } from '../../../constants/currencies';
 import { getCountrySuggestions } from '../../../domain/settingsDraft';
 import { useFormat } from '../../../hooks/useFormat';
 
 const EXAMPLE_PRICE = 24.5;
 
 function listOptions(language) {
-  const countries = listCountries(language);
-  const currencies = [...new Set(countries.map((country) => country.currency))].sort();
   return {
-    countries: countries.map(({ code, name }) => ({ value: code, label: name })),
-    currencies: currencies.map((currency) => ({ value: currency, label: currency })),
+    countries: listCountries(language).map(({ code, name }) => ({ value: code, label: name })),
+    currencies: listCurrencies(language).map(({ code, name }) => ({
+      value: code,
+      label: `${code} · ${name}`,
+    })),
   };
 }
 

@@ -19,7 +19,7 @@ export function LabourFields() {
       control={control}
       name="labourRatePerHour"
       label={t('labour.label')}
-      placeholder={format.input(0, 2)}
+      placeholder={format.moneyInput(0)}
       hint={t(labourCost > 0 ? 'labour.example' : 'labour.hint', {
         minutes: EXAMPLE_COSTS.labourMinutes,
         cost: format.money(labourCost),
