@@ -7,6 +7,11 @@ import { FormScrollView } from './FormScrollView';
 import { SheetFrame } from './SheetFrame';
 import { ToastHost } from './ToastHost';
 
+/** Focus events bubble through a Modal, and would make the form behind the sheet scroll. */
+function stopPropagation(event) {
+  event.stopPropagation();
+}
+
 /**
  * A sheet whose children are mounted only while `isVisible`. With `isScrollable` false it takes the
  * full height, for a CardList. iOS cannot present two sibling Modals: render a sheet that opens
@@ -25,7 +30,7 @@ export function BottomSheet({
 
   return (
     <Modal transparent statusBarTranslucent navigationBarTranslucent onRequestClose={onClose}>
-      <GestureHandlerRootView style={styles.root}>
+      <GestureHandlerRootView style={styles.root} onFocus={stopPropagation}>
         <ToastHost topOffset={insets.top + Spacing.sm}>
           <SheetFrame title={title} onClose={onClose} isTall={!isScrollable}>
             {isScrollable ? (

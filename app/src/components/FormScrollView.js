@@ -4,13 +4,15 @@ import { Keyboard, ScrollView, TextInput } from 'react-native';
 /** The room kept under the focused input, for its error message. */
 const INPUT_CLEARANCE = 40;
 
-/** A ScrollView that keeps the focused input visible when the keyboard shrinks it. */
+/** A ScrollView that keeps its focused input visible when the keyboard shrinks it. */
 export function FormScrollView(scrollViewProps) {
   const scrollRef = useRef(null);
   const offsetRef = useRef(0);
+  // Screens lower in the stack stay mounted, and receive the same keyboard events.
+  const containsFocusRef = useRef(false);
 
   function revealFocusedInput() {
-    if (!Keyboard.isVisible()) return;
+    if (!containsFocusRef.current || !Keyboard.isVisible()) return;
     const scrollView = scrollRef.current;
     TextInput.State.currentlyFocusedInput()?.measureInWindow((_x, inputY, _width, inputHeight) => {
       scrollView.getNativeScrollRef().measureInWindow((_viewX, viewY, _viewWidth, viewHeight) => {
@@ -33,6 +35,12 @@ export function FormScrollView(scrollViewProps) {
       scrollEventThrottle={32}
       onScroll={(event) => {
         offsetRef.current = event.nativeEvent.contentOffset.y;
+      }}
+      onFocus={() => {
+        containsFocusRef.current = true;
+      }}
+      onBlur={() => {
+        containsFocusRef.current = false;
       }}
       onLayout={revealFocusedInput}
       {...scrollViewProps}
