@@ -47,6 +47,7 @@ export function Stepper({
   function handleChangeText(nextText) {
     if (PARTIAL_NUMBER_PATTERN.test(nextText)) {
       setTypedText(nextText);
+      if (minimum === 0) onChange(0);
       return;
     }
     const number = parseDecimal(nextText);

@@ -49,8 +49,16 @@ test.each(['abc', '-1', '51', '2.5'])('typing %p is refused', async (text) => {
   expect(screen.getByLabelText('Roses')).toHaveDisplayValue('7');
 });
 
+test('an emptied input counts as 0 where 0 is allowed', async () => {
+  const onChange = await renderStepper();
+
+  await fireEvent.changeText(screen.getByLabelText('Roses'), '');
+
+  expect(onChange).toHaveBeenCalledWith(0);
+});
+
 test('an emptied input shows the value again on blur', async () => {
-  await renderStepper();
+  await renderStepper({ minimum: 1 });
 
   await userEvent.clear(screen.getByLabelText('Roses'));
 
