@@ -103,7 +103,7 @@ const styles = StyleSheet.create({
   tabTitle: { flexShrink: 1 },
   side: { minWidth: Sizes.touchTarget },
   rightSide: { alignItems: 'flex-end' },
-  title: { flex: 1, paddingHorizontal: Spacing.xs },
+  title: { flex: 1, paddingHorizontal: Spacing.sm },
   actions: { flexDirection: 'row', alignItems: 'center', gap: Spacing.md },
   backButton: { marginLeft: -Spacing.lg },
   edgeButton: { marginRight: -Spacing.md },

@@ -2,15 +2,16 @@ import { removeNoise, roundMoney } from './rounding';
 import { addTax, getVatRate, removeTax } from './tax';
 
 /**
- * The editor's fields. Of the two own prices, `priceBasis` names the one that the user typed; the
- * other follows it, rounded for display.
+ * The editor's fields. `priceBasis` names the price that is saved: the one that the user typed, or
+ * `exactPriceHT` until then. The other own prices follow it, rounded for display.
  * @typedef {object} CompositionFormValues
  * @property {string} name
  * @property {'product' | 'base'} kind
  * @property {object[]} lines
  * @property {number} labourMinutes
  * @property {boolean} hasOwnPrice
- * @property {'ownPriceHT' | 'ownPriceTTC'} priceBasis
+ * @property {'exactPriceHT' | 'ownPriceHT' | 'ownPriceTTC'} priceBasis
+ * @property {number | null} exactPriceHT The stored or calculated price, unrounded.
  * @property {number | null} ownPriceHT
  * @property {number | null} ownPriceTTC
  * @property {number | null} vatRate Null follows the shop's rate.
@@ -38,6 +39,7 @@ export function toFormValues(composition, settings) {
     vatRate,
     hasOwnPrice: priceOverrideHT !== null,
     priceBasis: 'ownPriceTTC',
+    exactPriceHT: priceOverrideHT,
     ...toOwnPrices(priceOverrideHT, getVatRate(settings, vatRate)),
     budgetTTC: null,
   };
@@ -45,14 +47,14 @@ export function toFormValues(composition, settings) {
   // A price typed before tax, or at an earlier rate, is not a whole number of cents with tax.
   return isWholeCents(addTax(priceOverrideHT, getVatRate(settings, vatRate)))
     ? values
-    : { ...values, priceBasis: 'ownPriceHT', ownPriceHT: priceOverrideHT };
+    : { ...values, priceBasis: 'exactPriceHT' };
 }
 
 function getPriceOverrideHT(values, settings) {
-  const typedPrice = values[values.priceBasis];
-  if (!values.hasOwnPrice || typedPrice === null) return null;
-  if (values.priceBasis === 'ownPriceHT') return typedPrice;
-  return removeTax(typedPrice, getVatRate(settings, values.vatRate));
+  const price = values[values.priceBasis];
+  if (!values.hasOwnPrice || price === null) return null;
+  if (values.priceBasis !== 'ownPriceTTC') return price;
+  return removeTax(price, getVatRate(settings, values.vatRate));
 }
 
 /** Returns the data of a Composition record. */

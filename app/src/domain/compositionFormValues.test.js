@@ -20,6 +20,10 @@ test('a price typed before tax reopens unchanged', () => {
   expect(getOverride(buildValues({ priceOverrideHT: 18.33 }))).toBe(18.33);
 });
 
+test('a price set at an earlier tax rate shows in whole cents', () => {
+  expect(buildValues({ priceOverrideHT: 50 / 1.1 }).ownPriceHT).toBe(45.45);
+});
+
 test('a price typed with tax holds when the tax rate changes', () => {
   const values = { ...buildValues({ priceOverrideHT: 27.5 }), vatRate: 10 };
 

@@ -1,5 +1,6 @@
 import { createTestStore } from '../../../test/createTestStore';
 import { addComposition, addItem, readItem } from '../../../test/shopBuilders';
+import { readRecords } from '../recordStore/readRecords';
 import { saveRecord } from '../recordStore/saveRecords';
 import { deleteComposition } from './deleteComposition';
 import { loadCompositionList } from './loadCompositionList';
@@ -53,6 +54,15 @@ test('updating a deleted composition restores it with its other fields', async (
   await store.write((db) => updateComposition(db, { id: wrap.id, name: 'Kraft' }));
 
   expect(await listCompositions()).toMatchObject([{ name: 'Kraft', lines: [{ qty: 2 }] }]);
+});
+
+test('an update without changes keeps the timestamp, so that it loses to an unsynced edit', async () => {
+  const readWrap = () => store.read((db) => readRecords(db, 'composition', [wrap.id]));
+  const [{ updatedAt }] = await readWrap();
+
+  await store.write((db) => updateComposition(db, { id: wrap.id }));
+
+  expect(await readWrap()).toMatchObject([{ updatedAt }]);
 });
 
 test('saves the given prices and leaves the others alone', async () => {

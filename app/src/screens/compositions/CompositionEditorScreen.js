@@ -15,9 +15,10 @@ function buildEmptyComposition({ kind = 'product', itemId }) {
  * Route params, all optional: `id` edits a composition; `duplicateOf` copies one; `draft` resumes
  * an unsaved one; `kind` and `itemId` (the first line) start a new one.
  */
-export function CompositionEditorScreen({ route: { params = {} } }) {
+export function CompositionEditorScreen({ route: { key, params = {} } }) {
   const { t } = useTranslation('compositions');
-  const query = useStoreQuery(['costing'], loadCosting);
+  // With a shared key, the form would open on the stale result of an editor lower in the stack.
+  const query = useStoreQuery(['costing', key], loadCosting);
 
   function findInitialComposition({ compositionsById }) {
     if (params.id) return compositionsById.get(params.id);

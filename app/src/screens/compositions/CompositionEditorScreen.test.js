@@ -1,3 +1,4 @@
+import { StackActions } from '@react-navigation/native';
 import { fireEvent, screen, within } from '@testing-library/react-native';
 import { DeviceEventEmitter } from 'react-native';
 import { renderApp, runAndSettle } from '../../../test/renderApp';
@@ -125,6 +126,29 @@ test('an own price of 9.99 with tax shows 9.99 and is stored as unrounded HT', a
   expect(screen.getByLabelText('My price before VAT')).toHaveDisplayValue('8.33');
   await press('Save');
   expect((await readBlush()).priceOverrideHT).toBeCloseTo(8.325, 10);
+});
+
+test('switching the own price on leaves the calculated price unchanged', async () => {
+  const { readBlush } = await openSavedComposition({ settings: { vatRate: 5.5 } });
+
+  await press('Set my own price', 'switch');
+  await press('Save');
+
+  expect((await readBlush()).priceOverrideHT).toBeCloseTo(18.75, 10);
+});
+
+test('an editor opened over another shows the stored values', async () => {
+  const { store, seeded, navigate, navigation } = await openSavedComposition();
+  await navigate('Suppliers');
+  await runAndSettle(() =>
+    store.write((db) => updateComposition(db, { id: seeded.id, name: 'Peach' })),
+  );
+
+  await runAndSettle(() =>
+    navigation.dispatch(StackActions.push('CompositionEditor', { id: seeded.id })),
+  );
+
+  expect(await screen.findByLabelText('Name')).toHaveDisplayValue('Peach');
 });
 
 test('an own price typed before tax sets the price with tax', async () => {

@@ -13,14 +13,17 @@ export function OwnPriceFields({ editor: { form, values, composition, costing } 
   const format = useFormat();
   const { settings } = costing;
 
-  const derivedName = values.priceBasis === 'ownPriceTTC' ? 'ownPriceHT' : 'ownPriceTTC';
+  const { priceBasis } = values;
+  const { priceOverrideHT } = composition;
   const vatRate = getVatRate(settings, composition.vatRate);
-  const derivedPrice = toOwnPrices(composition.priceOverrideHT, vatRate)[derivedName];
 
   useEffect(() => {
-    form.setValue(derivedName, derivedPrice);
-    form.clearErrors(derivedName);
-  }, [form, derivedName, derivedPrice]);
+    for (const [name, price] of Object.entries(toOwnPrices(priceOverrideHT, vatRate))) {
+      if (name === priceBasis) continue;
+      form.setValue(name, price);
+      form.clearErrors(name);
+    }
+  }, [form, priceBasis, priceOverrideHT, vatRate]);
 
   function renderField(name, label) {
     return (

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText, MarginBadge, Row, StackedBar, Stat } from '../../components';
 import { Colors, Spacing } from '../../constants/theme';
@@ -9,11 +9,15 @@ import { capitalize } from '../../formatting/capitalize';
 import { useFormat } from '../../hooks/useFormat';
 import { BudgetBadge } from './BudgetBadge';
 
+/** The panel is pinned over the recipe, so its figures follow the system text size less far. */
+const MAXIMUM_FONT_SCALE = 1.15;
+
 /** The selling price, and how it divides into materials, labour, margin and tax. */
 export function PriceFigures({ pricing, budget }) {
   const { t } = useTranslation('compositions');
   const format = useFormat();
   const { isVatRegistered } = useSettings();
+  const { fontScale } = useWindowDimensions();
   const { marginAfterLabour, marginAfterLabourPct } = pricing;
   const taxValues = { ...format.taxTerms, rate: format.percent(pricing.vatRate, 3) };
 
@@ -41,7 +45,7 @@ export function PriceFigures({ pricing, budget }) {
           {budget && <BudgetBadge budget={budget} />}
         </Row>
         <Row isSpread isWrapping gap={0}>
-          <AppText variant="display" aria-live="polite" maxFontSizeMultiplier={1.15}>
+          <AppText variant="display" aria-live="polite" maxFontSizeMultiplier={MAXIMUM_FONT_SCALE}>
             {format.money(pricing.priceTTC)}
           </AppText>
           <MarginBadge
@@ -61,6 +65,8 @@ export function PriceFigures({ pricing, budget }) {
                 label={capitalize(t(`figures.${key}`, taxValues))}
                 value={format.money(amount)}
                 tone={amount < 0 ? 'error' : 'default'}
+                maxFontSizeMultiplier={MAXIMUM_FONT_SCALE}
+                style={fontScale > 1 && styles.equalColumn}
               />
             ))}
           </Row>
@@ -73,4 +79,6 @@ export function PriceFigures({ pricing, budget }) {
 const styles = StyleSheet.create({
   figures: { gap: Spacing.sm },
   amounts: { alignItems: 'flex-end' },
+  // With large text, the longest label would otherwise take the width that the amounts need.
+  equalColumn: { flex: 1 },
 });

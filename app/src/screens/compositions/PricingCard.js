@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 
 import fieldLimits from '../../api/fieldLimits.json';
 import { ChoiceField, ListRow, RowCard, Stepper, SwitchRow } from '../../components';
-import { toOwnPrices } from '../../domain/compositionFormValues';
 import { removeNoise } from '../../domain/rounding';
 import { addTax, getVatRate } from '../../domain/tax';
 import { useFormat } from '../../hooks/useFormat';
@@ -44,9 +43,8 @@ export function PricingCard({ editor }) {
 
   function prefillOwnPrice(hasOwnPrice) {
     if (!hasOwnPrice || values[values.priceBasis] !== null || !pricing?.computedPriceHT) return;
-    const { ownPriceHT, ownPriceTTC } = toOwnPrices(pricing.computedPriceHT, pricing.vatRate);
-    form.setValue('ownPriceHT', ownPriceHT);
-    form.setValue('ownPriceTTC', ownPriceTTC);
+    form.setValue('exactPriceHT', pricing.computedPriceHT);
+    form.setValue('priceBasis', 'exactPriceHT');
   }
 
   return (
