@@ -26,7 +26,7 @@ test('create an account', async ({ openDevice, t, capture }) => {
 test('reset the password', async ({ openDevice, t, capture }) => {
   const page = await openDevice();
   await page.getByText(t('auth:welcome.forgotPassword')).click();
-  await expect(page.getByText(t('auth:forgotPassword.heading'))).toBeVisible();
+  await expect(page.getByRole('heading', { name: t('auth:forgotPassword.heading') })).toBeVisible();
   await capture('forgot-password');
 
   await page.getByRole('textbox', { name: t('auth:fields.email') }).fill('camille@example.com');

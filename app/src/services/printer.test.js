@@ -23,3 +23,12 @@ test('replaces an earlier PDF of the same name', async () => {
 
   expect(await new File(uri).text()).toBe('second');
 });
+
+test.each([
+  ['a4', { width: 595, height: 842 }],
+  ['letter', { width: 612, height: 792 }],
+])('prints on %s paper', async (paperSize, expectedPoints) => {
+  await printer.createPdf({ html: 'sheet', fileName: 'Blush.pdf', paperSize });
+
+  expect(printToFileAsync).toHaveBeenLastCalledWith(expect.objectContaining(expectedPoints));
+});
