@@ -1,5 +1,6 @@
 import { loadCosting } from '../../src/db/compositionRepository';
 import { listItems } from '../../src/db/itemRepository';
+import { saveSentOrder } from '../../src/db/orderRepository';
 import { savePurchase } from '../../src/db/purchaseRepository';
 import { saveRecords } from '../../src/db/recordStore/saveRecords';
 import { loadSaleCosting } from '../../src/db/saleCosting';
@@ -8,6 +9,7 @@ import { saveAdjustment, saveCounts } from '../../src/db/stockRepository';
 import { parseDate, shiftDate } from '../../src/domain/calendar';
 import { addToTotal } from '../../src/domain/collections';
 import { countWholePacks } from '../../src/domain/ordering';
+import { getLineUnitCount } from '../../src/domain/purchases';
 import { roundDown, roundMoney, roundUp } from '../../src/domain/rounding';
 import { DEMO_COMPOSITIONS, DEMO_ITEMS } from './demoData';
 
@@ -48,6 +50,11 @@ function buildPurchaseLine(item, weeklyQty, weeksAgo) {
 }
 
 async function seedDelivery(db, { supplier, lines, invoiceNumber }) {
+  // The purchase receives this order, since it is the supplier's open one.
+  await saveSentOrder(db, {
+    supplierId: supplier.id,
+    lines: lines.map((line) => ({ itemId: line.itemId, qty: getLineUnitCount(line) })),
+  });
   const purchase = await savePurchase(db, {
     supplierId: supplier.id,
     status: 'confirmed',

@@ -23,6 +23,7 @@ function flattenSections(sections, getKey) {
         key: `${sectionKey}/${getKey(item)}`,
         item,
         index,
+        hasGap: index === 0 && sectionIndex > 0 && !section.title,
         isLast: index === section.items.length - 1,
       }));
       if (!section.title) return rows;
@@ -58,7 +59,12 @@ export function CardList({
     }
     return (
       <View
-        style={[styles.row, entry.index === 0 && styles.firstRow, entry.isLast && styles.lastRow]}
+        style={[
+          styles.row,
+          entry.index === 0 && styles.firstRow,
+          entry.isLast && styles.lastRow,
+          entry.hasGap && styles.gap,
+        ]}
       >
         {renderItem(entry.item, entry.index)}
         {!entry.isLast && <Divider isInset />}
@@ -116,6 +122,7 @@ const styles = StyleSheet.create({
     borderLeftWidth: 1,
     borderRightWidth: 1,
   },
+  gap: { marginTop: Spacing.md },
   firstRow: {
     borderTopWidth: 1,
     borderTopLeftRadius: Radius.card,

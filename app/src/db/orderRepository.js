@@ -1,6 +1,10 @@
 import { toDateString } from '../domain/calendar';
-import { selectEntities } from './recordStore/readRecords';
+import { getEntity, selectEntities } from './recordStore/readRecords';
 import { saveRecord, updateRecords } from './recordStore/saveRecords';
+
+// An order without `eventId` is a supplier order: everything that one supplier was asked for.
+// An order with `eventId` is an event's draft or, once sent, an event part: the share of a supplier
+// order that is for that event. A part has the `supplierId`, `sentAt` and `status` of its order.
 
 /** Returns the orders that have `status`, oldest first. */
 export function listOrdersByStatus(db, status) {
@@ -13,7 +17,8 @@ export function listOrdersByStatus(db, status) {
 export async function findOpenOrder(db, supplierId, date) {
   if (!supplierId) return null;
   const orders = await listOrdersByStatus(db, 'sent');
-  const isMatch = (order) => order.supplierId === supplierId && toDateString(order.sentAt) <= date;
+  const isMatch = (order) =>
+    !order.eventId && order.supplierId === supplierId && toDateString(order.sentAt) <= date;
   return orders.find(isMatch) ?? null;
 }
 
@@ -22,6 +27,23 @@ export function saveSentOrder(db, order) {
   return saveRecord(db, 'order', { createdAt: db.now, ...order, status: 'sent', sentAt: db.now });
 }
 
+export function listEventParts(db, order) {
+  return selectEntities(
+    db,
+    'order',
+    'WHERE deleted = 0 AND status = ? AND event_id IS NOT NULL AND supplier_id IS ? AND sent_at = ?',
+    [order.status, order.supplierId, order.sentAt],
+  );
+}
+
+/** Overwrites the fields in `changes` on a supplier order and on its event parts. */
+export async function updateOrder(db, id, changes) {
+  const order = await getEntity(db, 'order', id);
+  if (!order) return;
+  const parts = await listEventParts(db, order);
+  await updateRecords(db, 'order', [id, ...parts.map((part) => part.id)], changes);
+}
+
 export function setOrderStatus(db, id, status) {
-  return updateRecords(db, 'order', [id], { status });
+  return updateOrder(db, id, { status });
 }

@@ -13,6 +13,10 @@ export function PurchasesScreen({ navigation }) {
   const format = useFormat();
   const { query, loadMore } = usePagedStoreQuery(['purchases'], listPurchases);
   const manualAction = { label: t('manual'), onPress: () => navigation.navigate('PurchaseForm') };
+  const ordersAction = {
+    label: t('orders:history.title'),
+    onPress: () => navigation.navigate('OrderHistory'),
+  };
   const scanAction = {
     label: t('scan'),
     icon: 'scan-outline',
@@ -34,7 +38,7 @@ export function PurchasesScreen({ navigation }) {
   );
 
   return (
-    <Screen title={t('title')} isScrollable={false} footer={footer}>
+    <Screen title={t('title')} action={ordersAction} isScrollable={false} footer={footer}>
       <QueryView query={query}>
         {({ purchases }) => (
           <CardList

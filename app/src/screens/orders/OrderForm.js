@@ -1,0 +1,108 @@
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button, CardList } from '../../components';
+import { buildSupplierGroups, countLowItems } from '../../domain/orderForm';
+import { ItemPickerSheet } from '../catalogue/ItemPickerSheet';
+import { SupplierPickerSheet } from '../suppliers/SupplierPickerSheet';
+import { FormLineRow } from './FormLineRow';
+import { FormSummary } from './FormSummary';
+import { NothingToOrder } from './NothingToOrder';
+import { OrderMailSheet } from './OrderMailSheet';
+import { OrderRow } from './OrderRow';
+import { SupplierActions } from './SupplierActions';
+import { SupplierHeader } from './SupplierHeader';
+
+function buildGroupSection(group) {
+  const lineEntries = group.formLines.map((line) => ({ id: line.key, group, line }));
+  return { key: group.supplier?.id ?? 'none', items: [{ id: 'header', group }, ...lineEntries] };
+}
+
+function listShopItemIds(groups) {
+  const lines = groups.flatMap((group) => group.formLines);
+  return lines.filter((line) => !line.draft).map((line) => line.itemId);
+}
+
+export function OrderForm({ form, actions }) {
+  const { t } = useTranslation('orders');
+  const groups = useMemo(() => buildSupplierGroups(form), [form]);
+  const [sheet, setSheet] = useState(null);
+  const closeSheet = () => setSheet(null);
+  const openItemPicker = () => setSheet({ type: 'item' });
+  const { contactDetails, openOrders } = form;
+  const lowCounts = countLowItems(form);
+  const hasLines = groups.length > 0;
+
+  function renderEntry({ order, group, line }) {
+    if (order) return <OrderRow order={order} />;
+    if (!line) {
+      return (
+        <SupplierHeader group={group} onChoose={() => setSheet({ type: 'supplier', group })} />
+      );
+    }
+    return (
+      <>
+        <FormLineRow line={line} onChange={actions.setPackCount} onRemove={actions.removeLine} />
+        {line === group.formLines.at(-1) && (
+          <SupplierActions
+            group={group}
+            contactDetails={contactDetails}
+            onMail={() => setSheet({ type: 'mail', group })}
+            onMarkSent={() => actions.markSent(group)}
+          />
+        )}
+      </>
+    );
+  }
+
+  function selectItem(item) {
+    closeSheet();
+    actions.addItem(item);
+  }
+
+  function selectSupplier(supplier) {
+    closeSheet();
+    actions.setSupplier(sheet.group, supplier);
+  }
+
+  const openOrderEntries = openOrders.map((order) => ({ id: order.id, order }));
+  const emptyState = (
+    <NothingToOrder isCovered={lowCounts.coveredCount > 0} onAdd={openItemPicker} />
+  );
+  const header = hasLines ? (
+    <FormSummary groups={groups} {...lowCounts} />
+  ) : (
+    openOrders.length > 0 && emptyState
+  );
+  return (
+    <>
+      <CardList
+        sections={[
+          ...groups.map(buildGroupSection),
+          { title: t('status.sent'), items: openOrderEntries },
+        ]}
+        renderItem={renderEntry}
+        header={header}
+        footer={
+          hasLines && (
+            <Button variant="text" icon="add" label={t('form.addItem')} onPress={openItemPicker} />
+          )
+        }
+        empty={emptyState}
+      />
+      {sheet?.type === 'item' && (
+        <ItemPickerSheet
+          excludedIds={listShopItemIds(groups)}
+          onSelect={selectItem}
+          onClose={closeSheet}
+        />
+      )}
+      {sheet?.type === 'supplier' && (
+        <SupplierPickerSheet onSelect={selectSupplier} onClose={closeSheet} />
+      )}
+      {sheet?.type === 'mail' && (
+        <OrderMailSheet group={sheet.group} contactDetails={contactDetails} onClose={closeSheet} />
+      )}
+    </>
+  );
+}

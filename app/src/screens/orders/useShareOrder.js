@@ -1,0 +1,47 @@
+import { useTranslation } from 'react-i18next';
+
+import { useDialog } from '../../context/DialogContext';
+import { useServices } from '../../context/ServicesContext';
+import { renderOrderSheet } from '../../documents/renderOrderSheet';
+import { useErrorMessage } from '../../hooks/useErrorMessage';
+import { useSharePdf } from '../../hooks/useSharePdf';
+import { useToast } from '../../hooks/useToast';
+import { useOrderMessage } from './useOrderMessage';
+
+/** Returns `shareOrder({supplier, lines}, extraActions?)`, which opens the menu of formats. */
+export function useShareOrder(contactDetails) {
+  const { t } = useTranslation('orders');
+  const { sharing } = useServices();
+  const { showActions } = useDialog();
+  const toast = useToast();
+  const getErrorMessage = useErrorMessage('orders');
+  const buildMessage = useOrderMessage(contactDetails);
+  const sharePdf = useSharePdf('orders');
+
+  async function shareText({ lines }) {
+    const { subject, text } = buildMessage(lines);
+    try {
+      await sharing.shareText({ text, title: subject });
+    } catch (error) {
+      toast.error(getErrorMessage(error));
+    }
+  }
+
+  return function shareOrder(order, extraActions = []) {
+    const { supplier } = order;
+    const title = supplier ? t('document.title', { name: supplier.name }) : t('document.label');
+    const render = (context) => renderOrderSheet(context, order);
+    showActions({
+      title,
+      actions: [
+        { label: t('share.text'), icon: 'chatbubble-outline', onPress: () => shareText(order) },
+        {
+          label: t('share.pdf'),
+          icon: 'document-text-outline',
+          onPress: () => sharePdf({ title, render }),
+        },
+        ...extraActions,
+      ],
+    });
+  };
+}
