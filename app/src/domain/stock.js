@@ -24,9 +24,20 @@ function getUrgencyRank(item) {
   return isUnused ? 3 : ['negative', 'low', 'ok'].indexOf(getStockStatus(item));
 }
 
-/** Returns a stable copy: negative stock, low stock, the rest, then items with no stock or target. */
+function getThresholdShare(item) {
+  return getStockStatus(item) === 'low' ? item.stockQty / item.threshold : 0;
+}
+
+/**
+ * Returns a stable copy: negative stock, low stock from the lowest share of its threshold, the
+ * rest, then items with no stock and no target.
+ */
 export function sortByUrgency(items) {
-  return [...items].sort((left, right) => getUrgencyRank(left) - getUrgencyRank(right));
+  return [...items].sort(
+    (left, right) =>
+      getUrgencyRank(left) - getUrgencyRank(right) ||
+      getThresholdShare(left) - getThresholdShare(right),
+  );
 }
 
 /** Returns the stock and the threshold as shares of the target level, or null with no target. */

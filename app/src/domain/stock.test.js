@@ -5,10 +5,12 @@ test('negative stock sorts first, then low stock, and unused items last', () => 
     { name: 'unused', stockQty: 0, threshold: 0, targetLevel: 0 },
     { name: 'at threshold', stockQty: 20, threshold: 20, targetLevel: 60 },
     { name: 'low', stockQty: 5, threshold: 20, targetLevel: 60 },
+    { name: 'lowest', stockQty: 10, threshold: 100, targetLevel: 200 },
     { name: 'negative', stockQty: -4, threshold: 0, targetLevel: 0 },
   ];
   expect(sortByUrgency(items).map((item) => item.name)).toEqual([
     'negative',
+    'lowest',
     'low',
     'at threshold',
     'unused',

@@ -30,7 +30,7 @@ export function AddLinesSheet({ lines, supplierId, onAdd, onClose }) {
 
   return (
     <ItemPickerSheet
-      title={t('form.addLine')}
+      title={t('form.lines')}
       newItemValues={{ supplierId }}
       getSubtitle={describeLastPrice}
       renderControl={renderAddedQuantity}

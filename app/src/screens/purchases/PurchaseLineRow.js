@@ -9,6 +9,7 @@ import {
   getLineUnitPrice,
   getPackUnit,
 } from '../../domain/purchases';
+import { preventWrap } from '../../formatting/preventWrap';
 import { useFormat } from '../../hooks/useFormat';
 import { PriceChangeBadge } from './PriceChangeBadge';
 
@@ -24,23 +25,25 @@ export function PurchaseLineRow({ line, item, previousPrice, onPress }) {
   const format = useFormat();
   const packs = format.quantity(line.qty, getPackUnit(item));
   const units = format.quantity(getLineUnitCount(line), item.unit);
-  const quantities = line.unitsPerPack === 1 ? units : `${units} · ${packs}`;
+  const price = line.unitPriceHT === null ? '' : ` × ${format.unitPrice(line.unitPriceHT)}`;
+  const subtitle =
+    line.unitsPerPack === 1 ? units + price : `${packs}${price} · ${preventWrap(units)}`;
   const rowProps = {
     leading: <ItemPicture shape={item.shape} color={item.color} />,
     title: item.name,
+    subtitle,
     isStruckThrough: item.deleted,
     onPress,
   };
 
   if (line.unitPriceHT === null) {
     const badge = <Badge tone="warning" label={t('line.priceMissing')} />;
-    return <ListRow {...rowProps} subtitle={quantities} trailing={badge} />;
+    return <ListRow {...rowProps} trailing={badge} />;
   }
   const isComparable = previousPrice && previousPrice.source !== 'estimate';
   return (
     <ListRow
       {...rowProps}
-      subtitle={`${quantities} × ${format.unitPrice(line.unitPriceHT)}`}
       value={format.money(getLineTotal(line))}
       trailing={
         isComparable && (

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { Badge, ListRow, SwipeRow } from '../../components';
+import { AppText, Badge, ListRow, SwipeRow } from '../../components';
 import { useFormat } from '../../hooks/useFormat';
 import { useDeletePurchase } from './useDeletePurchase';
 
@@ -14,7 +14,11 @@ export function PurchaseRow({ purchase }) {
   const { id, date, lineCount, invoiceNumber } = purchase;
   const isDraft = purchase.status === 'draft';
   const title = purchase.supplierName ?? t('noSupplier');
-  const details = [format.shortDate(date), t('itemCount', { count: lineCount }), invoiceNumber];
+  const invoiceLabel = invoiceNumber && (
+    <AppText variant="micro" tone="muted" numberOfLines={1}>
+      {invoiceNumber}
+    </AppText>
+  );
   const actions = [
     {
       label: t('actions.edit'),
@@ -35,9 +39,9 @@ export function PurchaseRow({ purchase }) {
         icon={purchase.scanPageCount > 0 ? 'camera-outline' : 'receipt-outline'}
         iconTone={isDraft ? 'neutral' : 'primary'}
         title={title}
-        subtitle={details.filter(Boolean).join(' · ')}
+        subtitle={`${format.shortDate(date)} · ${t('itemCount', { count: lineCount })}`}
         value={format.money(purchase.totalHT)}
-        trailing={isDraft && <Badge tone="warning" label={t('draft')} />}
+        trailing={isDraft ? <Badge tone="warning" label={t('draft')} /> : invoiceLabel}
         onPress={() => navigation.navigate('PurchaseDetail', { id })}
       />
     </SwipeRow>

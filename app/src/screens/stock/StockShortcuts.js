@@ -25,7 +25,7 @@ export function StockShortcuts() {
           onPress={() => navigation.navigate(routeName)}
           style={styles.shortcut}
         >
-          <IconTile icon={icon} size={38} isRound />
+          <IconTile icon={icon} tone="primary" size={38} isRound />
           <AppText variant="microStrong" align="center" numberOfLines={1} adjustsFontSizeToFit>
             {t(`shortcuts.${routeName}`)}
           </AppText>
