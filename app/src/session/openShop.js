@@ -2,6 +2,7 @@ import { createApiClient } from '../api/createApiClient';
 import { getLocalValue, setLocalValue } from '../db/localValues';
 import { openStore } from '../db/openStore';
 import { createSyncEngine } from '../sync/createSyncEngine';
+import { startAutomaticLinking } from './startAutomaticLinking';
 
 const CREATED_ON_DEVICE_KEY = 'isCreatedOnDevice';
 
@@ -33,8 +34,10 @@ export async function openShop({ services, session, isNewAccount, onUnauthorized
     onUnauthorized,
   });
   await syncEngine.start();
+  const stopAutomaticLinking = startAutomaticLinking({ store, syncEngine });
 
   async function close() {
+    stopAutomaticLinking();
     await syncEngine.stop();
     await store.close();
   }

@@ -3,6 +3,7 @@ import { summarizeSales } from '../../domain/salesSummary';
 import { sortByName } from '../../domain/searchText';
 import { listCompositionTotals, listDailyTotals } from '../salesTotalsRepository';
 import { getSettings } from '../settingsRepository';
+import { countUnlinkedSales } from '../till/unlinkedSales';
 import { listSaleRows } from './listSaleRows';
 import { priceCompositions } from './priceCompositions';
 
@@ -23,14 +24,6 @@ async function listRankedProducts(db) {
   return sortByName(products).sort((left, right) => getSoldQty(right) - getSoldQty(left));
 }
 
-async function countUnlinkedTillSales(db) {
-  const { saleCount } = await db.getFirst(
-    `SELECT count(*) AS saleCount FROM sales INDEXED BY sales_unlinked
-     WHERE deleted = 0 AND is_excluded = 0 AND material_cost_ht IS NULL AND source = 'import'`,
-  );
-  return saleCount;
-}
-
 export async function loadSalesTab(db) {
   const today = { start: db.today, end: db.today };
   const products = await listRankedProducts(db);
@@ -40,6 +33,6 @@ export async function loadSalesTab(db) {
     sales: await listSaleRows(db, today),
     bestSellers: await priceCompositions(db, bestSellerIds),
     productCount: products.length,
-    unlinkedSaleCount: await countUnlinkedTillSales(db),
+    unlinkedSaleCount: await countUnlinkedSales(db),
   };
 }

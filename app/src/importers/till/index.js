@@ -29,3 +29,4 @@ export { COLUMN_ROLES, listMissingRoles } from './mapping/columnRoles';
 export { assignColumn, proposeMapping } from './mapping/proposeMapping';
 export { parseRows } from './rows/parseRows';
 export { readTillFile } from './table/readTillFile';
+export { rejectFutureRows } from './rows/rejectFutureRows';

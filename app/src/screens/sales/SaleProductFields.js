@@ -20,6 +20,8 @@ export function SaleProductFields({ form, sale }) {
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const { control, composition, selectComposition } = form;
   const hasKnownCost = sale && !sale.compositionId && sale.materialCostHT !== null;
+  // Its till name would link it again at once, so it can only take another composition.
+  const isLinkedImport = sale?.source === 'import' && sale.compositionId !== null;
 
   function handleSelect(selectedComposition) {
     setIsPickerOpen(false);
@@ -43,7 +45,7 @@ export function SaleProductFields({ form, sale }) {
             )
           }
           onPress={() => setIsPickerOpen(true)}
-          onClear={() => selectComposition(null)}
+          onClear={isLinkedImport ? undefined : () => selectComposition(null)}
         />
       )}
       {!composition && (
