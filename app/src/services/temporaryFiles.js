@@ -1,6 +1,7 @@
 import { Directory, File, Paths } from 'expo-file-system';
 
-const RESERVED_CHARACTERS = /[\\/:*?"<>|#%\p{Cc}]/gu;
+// expo-file-system does not percent-encode `[`, `]` or `^`, which Android's URI parser rejects.
+const RESERVED_CHARACTERS = /[\\/:*?"<>|#%[\]^\p{Cc}]/gu;
 // A file name holds 255 bytes, and a character takes up to 4.
 const MAX_STEM_LENGTH = 60;
 
