@@ -51,7 +51,8 @@ export const notifications = {
     for (const { id, title, body, ...time } of reminders) {
       await scheduleNotificationAsync({
         identifier: id,
-        content: { title, body },
+        // Without `sound`, iOS neither rings nor vibrates.
+        content: { title, body, sound: true },
         trigger: buildTrigger(time),
       });
     }

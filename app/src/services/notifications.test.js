@@ -26,6 +26,11 @@ test('schedules a reminder with no weekday daily', async () => {
   expect(await getScheduledTrigger(null)).toMatchObject({ type: 'daily', hour: 9, minute: 30 });
 });
 
+test('schedules a reminder with the default sound', async () => {
+  await notifications.replaceReminders([{ id: 'id', weekday: 1, hour: 9, minute: 0 }], 'Reminders');
+  expect(Notifications.scheduleNotificationAsync.mock.lastCall[0].content.sound).toBe(true);
+});
+
 test('reports a permission that cannot be asked again as denied', async () => {
   expect(await notifications.getPermission()).toBe('denied');
 });
