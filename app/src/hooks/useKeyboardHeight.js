@@ -1,5 +1,6 @@
 import { useEffect, useState } from 'react';
 import { Keyboard, Platform } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 // Android emits no "will" events.
 const [SHOW_EVENT, HIDE_EVENT] =
@@ -7,8 +8,9 @@ const [SHOW_EVENT, HIDE_EVENT] =
     ? ['keyboardWillShow', 'keyboardWillHide']
     : ['keyboardDidShow', 'keyboardDidHide'];
 
-/** Returns the height of the on-screen keyboard, or 0 while it is closed. */
+/** Returns the distance from the keyboard's top to the window's bottom, or 0 while it is closed. */
 export function useKeyboardHeight() {
+  const insets = useSafeAreaInsets();
   const [height, setHeight] = useState(0);
 
   useEffect(() => {
@@ -19,5 +21,6 @@ export function useKeyboardHeight() {
     return () => subscriptions.forEach((subscription) => subscription.remove());
   }, []);
 
-  return height;
+  // Android reports the height without the navigation bar, which the window extends under.
+  return Platform.OS === 'android' && height > 0 ? height + insets.bottom : height;
 }
