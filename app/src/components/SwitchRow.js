@@ -8,12 +8,9 @@ const THUMB_TRAVEL = 20;
 
 /** A ListRow that is a switch as a whole, so that it can be toggled without aiming. */
 export function SwitchRow({ title, value, onChange, ...rowProps }) {
-  const thumbStyle = useAnimatedStyle(
-    () => ({
-      transform: [{ translateX: withTiming(value ? THUMB_TRAVEL : 0, { duration: 150 }) }],
-    }),
-    [value],
-  );
+  const thumbStyle = useAnimatedStyle(() => ({
+    transform: [{ translateX: withTiming(value ? THUMB_TRAVEL : 0, { duration: 150 }) }],
+  }));
 
   return (
     <ListRow
