@@ -1,3 +1,4 @@
+const { AndroidConfig, withAndroidStyles } = require('expo/config-plugins');
 const { version } = require('./package.json');
 
 const APPLICATION_ID = 'com.marguerite.florist';
@@ -16,6 +17,19 @@ const PERMISSION_TEXTS = {
   },
 };
 
+/** Applies `primaryColor` to Android's date dialogs and selection handles, which default to teal. */
+function withAndroidAccentColor(config) {
+  return withAndroidStyles(config, (stylesConfig) => ({
+    ...stylesConfig,
+    modResults: AndroidConfig.Styles.assignStylesValue(stylesConfig.modResults, {
+      add: true,
+      parent: AndroidConfig.Styles.getAppThemeGroup(),
+      name: 'colorAccent',
+      value: '@color/colorPrimary',
+    }),
+  }));
+}
+
 /** The Expo config of the release and dev projects. `assetDirectory` is relative to the project. */
 function createConfig(assetDirectory) {
   return {
@@ -25,6 +39,7 @@ function createConfig(assetDirectory) {
     platforms: ['ios', 'android'],
     orientation: 'portrait',
     userInterfaceStyle: 'light',
+    primaryColor: PRIMARY_COLOR,
     icon: `${assetDirectory}/icon.png`,
     locales: { en: { ios: PERMISSION_TEXTS.en }, fr: { ios: PERMISSION_TEXTS.fr } },
     ios: {
@@ -43,6 +58,7 @@ function createConfig(assetDirectory) {
       blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
     },
     plugins: [
+      withAndroidAccentColor,
       '@react-native-community/datetimepicker',
       'expo-font',
       'expo-sqlite',
