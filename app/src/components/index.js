@@ -39,6 +39,7 @@ export { TextLink } from './TextLink';
 export { ToastHost } from './ToastHost';
 export { Touchable } from './Touchable';
 export { ValueRow } from './ValueRow';
+export { waitForSheetDismissal } from './waitForSheetDismissal';
 export { ChoiceField } from './fields/ChoiceField';
 export { DateField } from './fields/DateField';
 export { DateInput } from './fields/DateInput';

@@ -12,5 +12,10 @@ jest.mock('react-native-worklets', () => ({
   getUIRuntimeHolder: () => ({}),
 }));
 
+// Jest's Modal closes synchronously.
+jest.mock('../../src/components/waitForSheetDismissal', () => ({
+  waitForSheetDismissal: jest.fn(async () => {}),
+}));
+
 // The dropdown renders its options only after it has measured its own position.
 View.prototype.measureInWindow = (onMeasure) => onMeasure(0, 0, 390, 48);

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { BottomSheet, IconTile, QueryView } from '../../components';
+import { BottomSheet, IconTile, QueryView, waitForSheetDismissal } from '../../components';
 import { PickerList } from '../../components/PickerList';
 import { listSuppliers } from '../../db/supplierRepository';
 import { useStoreQuery } from '../../hooks/useStoreQuery';
@@ -22,8 +22,9 @@ export function SupplierPickerSheet({ value, onSelect, onClose }) {
   const query = useStoreQuery(['suppliers'], listSuppliers);
   const [initialName, setInitialName] = useState(null);
 
-  function selectCreatedSupplier(supplier) {
+  async function selectCreatedSupplier(supplier) {
     setInitialName(null);
+    await waitForSheetDismissal();
     onSelect(supplier);
   }
 
