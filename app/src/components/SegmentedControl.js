@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Colors, Radius, Shadows, Spacing } from '../constants/theme';
 import { AppText } from './AppText';
@@ -8,6 +8,7 @@ const HIT_SLOP = { top: 7, bottom: 7 };
 
 /** One choice among a few short `options` (`{ value, label }`). `label` names the group. */
 export function SegmentedControl({ options, value, onChange, label, style }) {
+  const { fontScale } = useWindowDimensions();
   return (
     <View role="radiogroup" accessibilityLabel={label} style={[styles.track, style]}>
       {options.map((option) => {
@@ -19,7 +20,11 @@ export function SegmentedControl({ options, value, onChange, label, style }) {
             aria-checked={isSelected}
             hitSlop={HIT_SLOP}
             onPress={() => onChange(option.value)}
-            style={[styles.segment, isSelected && styles.selected]}
+            style={[
+              styles.segment,
+              fontScale > 1 && styles.narrowPadding,
+              isSelected && styles.selected,
+            ]}
           >
             <AppText
               variant="captionStrong"
@@ -52,5 +57,7 @@ const styles = StyleSheet.create({
     paddingVertical: Spacing.xs,
     borderRadius: Radius.control - 3,
   },
+  // Large text needs this room, or words break in the middle.
+  narrowPadding: { paddingHorizontal: Spacing.xs + 2 },
   selected: { backgroundColor: Colors.card, ...Shadows.card },
 });

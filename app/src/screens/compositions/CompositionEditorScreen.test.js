@@ -286,3 +286,13 @@ describe('Sell now', () => {
     expect(await screen.findByLabelText('quantity of Rose')).toHaveDisplayValue('10');
   });
 });
+
+test('Sell now refuses a name that the server would reject', async () => {
+  const { store } = await openNewComposition();
+  await type('Name', 'a'.repeat(201));
+
+  await press('Sell now');
+
+  expect(screen.getByText('Use at most 200 characters.')).toBeVisible();
+  expect(await listSales(store)).toEqual([]);
+});

@@ -11,6 +11,8 @@ import { useDeleteComposition } from './useDeleteComposition';
 import { useExportComposition } from './useExportComposition';
 import { useSellNow } from './useSellNow';
 
+const PRICE_FIELD_NAMES = ['ownPriceHT', 'ownPriceTTC', 'vatRate', 'budgetTTC'];
+
 /**
  * The editor's commands. Each acts on the composition as it is on screen.
  * @param {import('./useCompositionForm').Editor} editor
@@ -43,8 +45,9 @@ export function useEditorActions(editor, isUnsavedDraft) {
   }
 
   async function sellComposition() {
-    // A sale needs no name.
-    if (!(await form.trigger(['ownPriceHT', 'ownPriceTTC', 'vatRate', 'budgetTTC']))) {
+    // A sale needs no name, but a typed one must be within its length limit.
+    const fieldNames = composition.name ? [...PRICE_FIELD_NAMES, 'name'] : PRICE_FIELD_NAMES;
+    if (!(await form.trigger(fieldNames))) {
       showInvalidFields();
       return;
     }
