@@ -9,7 +9,7 @@ test('levels, history and count', async ({ openDevice, t, capture }) => {
   const page = await openDevice({ demo: true });
   const goBack = () => pressButton(page, t('common:actions.back'));
   await openStock(page, t);
-  await expect(page.getByText(t('stock:levels.low', { target: 60 }))).toBeVisible();
+  await expect(page.getByText(t('stock:levels.negative'))).toBeVisible();
   await capture('levels');
 
   await pressButton(page, t('stock:search'));
@@ -36,6 +36,7 @@ test('levels, history and count', async ({ openDevice, t, capture }) => {
   await expect(input).toBeFocused();
   for (const text of ['28', '52', '7']) {
     await page.keyboard.type(text);
+    await expect(input).toHaveValue(text);
     await pressButton(page, t('common:actions.next'));
   }
   await capture('count');

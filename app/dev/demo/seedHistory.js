@@ -130,11 +130,16 @@ async function seedCount(db, { items, sales }) {
   const soldToday = new Map();
   const moves = sales.filter((sale) => sale.date === db.today).flatMap((sale) => sale.stockMoves);
   for (const move of moves) addToTotal(soldToday, move.itemId, -move.delta);
-  const counts = items.map(({ id, catalogueKey }) => ({
+  const levels = items.map(({ id, catalogueKey }) => ({
     itemId: id,
-    countedQty: Math.max(0, DEMO_ITEMS[catalogueKey].stockQty + (soldToday.get(id) ?? 0)),
+    qty: DEMO_ITEMS[catalogueKey].stockQty + (soldToday.get(id) ?? 0),
   }));
+  const counts = levels.map(({ itemId, qty }) => ({ itemId, countedQty: Math.max(0, qty) }));
   await saveCounts(backdate(db, 1, 20), counts);
+  // A count cannot be negative, so an adjustment takes such an item below zero.
+  for (const { itemId, qty } of levels.filter((level) => level.qty < 0)) {
+    await saveAdjustment(backdate(db, 1, 21), { itemId, delta: qty, cause: 'ownUse' });
+  }
 }
 
 /** Writes 16 weeks of deliveries, sales and discards, up to today. */

@@ -38,7 +38,9 @@ export function saveAdjustment(db, adjustment) {
  *   made earlier than it is saved gives its time as `at`, and the stock then as `expectedQty`.
  */
 export async function saveCounts(db, counts) {
-  const itemIds = counts.map((count) => count.itemId);
+  const itemIds = counts
+    .filter((count) => count.expectedQty === undefined)
+    .map((count) => count.itemId);
   const levels = await getStockLevels(db, itemIds);
   const moves = counts.map(({ itemId, countedQty, at = db.now, expectedQty }) => ({
     id: db.createId(),

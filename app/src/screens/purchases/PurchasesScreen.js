@@ -4,6 +4,7 @@ import { EmptyPicture } from '../../artwork/EmptyPicture';
 import { Button, CardList, Columns, EmptyState, QueryView, Screen } from '../../components';
 import { listPurchases } from '../../db/purchases/listPurchases';
 import { groupBy } from '../../domain/collections';
+import { capitalize } from '../../formatting/capitalize';
 import { useFormat } from '../../hooks/useFormat';
 import { usePagedStoreQuery } from '../../hooks/usePagedStoreQuery';
 import { PurchaseRow } from './PurchaseRow';
@@ -25,7 +26,7 @@ export function PurchasesScreen({ navigation }) {
 
   function groupIntoSections(purchases) {
     const groups = groupBy(purchases, ({ status, date }) =>
-      status === 'draft' ? t('drafts') : format.monthYear(date),
+      status === 'draft' ? t('drafts') : capitalize(format.monthYear(date)),
     );
     return Array.from(groups, ([title, items]) => ({ title, items }));
   }

@@ -174,6 +174,18 @@ describe('a saved purchase', () => {
     expect(await readStock()).toBe(75);
   });
 
+  test('opens each page of its photo', async () => {
+    const app = await renderShop('Purchases');
+    const scanImage = await app.syncEngine.images.savePages(['file:///1.jpg', 'file:///2.jpg']);
+    const { id } = await runAndSettle(() => addPurchase(app.store, { lines: [], ...scanImage }));
+    await app.navigate('PurchaseDetail', { id });
+    await pressControl(/2 pages/);
+    await fireEvent.press(screen.getByText('Page 2'));
+
+    const uri = await app.syncEngine.images.getPageUri(scanImage.scanImagePath, 2);
+    expect(screen.getAllByLabelText('Page 2').at(-1)).toHaveProp('source', { uri });
+  });
+
   test('says that its photo is not uploaded yet', async () => {
     await renderShop('PurchaseDetail', seedPurchase(ABSENT_IMAGE));
     expect(await screen.findByText(/hasn’t sent it yet/)).toBeOnTheScreen();

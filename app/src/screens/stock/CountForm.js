@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { AppText, CardList, EmptyState, NoResults, Screen, SearchField } from '../../components';
+import { Banner, CardList, EmptyState, NoResults, Screen, SearchField } from '../../components';
 import { finishCount, undoCount } from '../../db/stock/stockCount';
 import { listDraftCounts } from '../../domain/countDraft';
 import { useAsyncPress } from '../../hooks/useAsyncPress';
@@ -37,11 +37,10 @@ export function CountForm({ items, initialDraft }) {
     if (isSaved) navigation.goBack();
   });
 
+  const restartAction = { label: t('count.restart'), onPress: restartCount };
   const header = (
     <>
-      <AppText variant="bodySmall" tone="muted">
-        {t('count.help')}
-      </AppText>
+      <Banner message={t('count.help')} action={counts.length > 0 ? restartAction : undefined} />
       <SearchField
         value={filter.searchText}
         onChangeText={(searchText) => setFilter({ ...filter, searchText })}
@@ -53,16 +52,13 @@ export function CountForm({ items, initialDraft }) {
       />
     </>
   );
-  const headerActions = counts.length > 0 && {
-    action: { label: t('count.save', { count: counts.length }), onPress: submitCount },
-    menuActions: [{ label: t('count.restart'), icon: 'refresh-outline', onPress: restartCount }],
-  };
+  const saveAction = { label: t('count.save', { count: counts.length }), onPress: submitCount };
 
   return (
     <Screen
       title={t('count.title')}
       isScrollable={false}
-      {...headerActions}
+      action={counts.length > 0 ? saveAction : undefined}
       footer={
         currentItem && (
           <CountPanel

@@ -53,7 +53,6 @@ export function CountPanel({
           onNext={goToNext}
           keyboardType="decimal-pad"
           autoFocus={autoFocus}
-          selectTextOnFocus
           style={styles.flexible}
         />
         <Button label={t(isLast ? 'count.finish' : 'actions.next')} onPress={goToNext} />

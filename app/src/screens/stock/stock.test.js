@@ -2,6 +2,8 @@ import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 import { renderApp, runAndSettle } from '../../../test/renderApp';
 import { pressControl, typeText, waitForRoute } from '../../../test/screenActions';
 import { addItem, readItem } from '../../../test/shopBuilders';
+import { Colors } from '../../constants/theme';
+import { saveAdjustment } from '../../db/stockRepository';
 
 async function seedItems(store) {
   const levels = { threshold: 20, targetLevel: 60 };
@@ -34,6 +36,14 @@ describe('the Stock tab', () => {
     await renderStock('Stock', { filter: 'low' });
     await screen.findByText('Low · target 60');
     expect(listItemNames()).toEqual(['Rose']);
+  });
+
+  test('flags negative stock in red', async () => {
+    const { store, seeded } = await renderStock('Stock', {});
+    const adjustment = { itemId: seeded.anemone.id, delta: -54, cause: 'ownUse' };
+    await runAndSettle(() => store.write((db) => saveAdjustment(db, adjustment)));
+    expect(await screen.findByText('Below zero: count it')).toBeOnTheScreen();
+    expect(screen.getByText('−4')).toHaveStyle({ color: Colors.error });
   });
 
   test('searches by name', async () => {
