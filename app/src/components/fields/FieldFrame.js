@@ -6,7 +6,7 @@ import { AppText } from '../AppText';
 export function FieldFrame({ label, hint, error, style, children }) {
   return (
     <View style={[styles.field, style]}>
-      <AppText variant="label">{label}</AppText>
+      {label ? <AppText variant="label">{label}</AppText> : null}
       {children}
       {error || hint ? (
         <AppText
