@@ -5,6 +5,7 @@ import { CompositionPicture } from '../../artwork/CompositionPicture';
 import { ItemPicture } from '../../artwork/ItemPicture';
 import { listPictureItems } from '../../artwork/listPictureItems';
 import { PickerList } from '../../components/PickerList';
+import { waitForSheetDismissal } from '../../components/waitForSheetDismissal';
 import { useFormat } from '../../hooks/useFormat';
 import { ALL_CATEGORIES, CategoryChips, filterByCategory } from './CategoryChips';
 import { ImportStarterButton } from './ImportStarterButton';
@@ -62,10 +63,11 @@ export function ItemPickerList({
     });
   }
 
-  function selectCreatedItem(item) {
+  async function selectCreatedItem(item) {
     setInitialValues(null);
     setCategory(ALL_CATEGORIES);
     setCreatedIds([...createdIds, item.id]);
+    await waitForSheetDismissal();
     onSelect({ ...item, type: 'item' });
   }
 

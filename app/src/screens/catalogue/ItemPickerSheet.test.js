@@ -3,6 +3,7 @@ import { createTestStore, TEST_SETTINGS } from '../../../test/createTestStore';
 import { runAndSettle } from '../../../test/renderApp';
 import { renderWithKit } from '../../../test/renderWithKit';
 import { addItem } from '../../../test/shopBuilders';
+import { waitForSheetDismissal } from '../../components';
 import { StoreProvider } from '../../context/StoreContext';
 import { ItemPickerSheet } from './ItemPickerSheet';
 
@@ -58,6 +59,19 @@ test('the Bases chip keeps the compositions', async () => {
 
   expect(screen.getByText('Collar')).toBeOnTheScreen();
   expect(screen.queryByText('Rose')).toBeNull();
+});
+
+test('an item created in place is not selected before its sheet is dismissed', async () => {
+  waitForSheetDismissal.mockReturnValueOnce(new Promise(() => {}));
+  const onSelect = await renderPicker();
+
+  await fireEvent.changeText(screen.getByLabelText('Search the catalogue'), 'Protea');
+  await pressText('New item');
+  await fireEvent.changeText(screen.getByLabelText('Bunch price'), '9');
+  await pressText('Create item');
+
+  expect(screen.queryByText('Create item')).toBeNull();
+  expect(onSelect).not.toHaveBeenCalled();
 });
 
 test('an item created in place takes the searched name and is selected', async () => {
