@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StatusBar, StyleSheet } from 'react-native';
 import { Dropdown } from 'react-native-element-dropdown';
 
 import { Colors, Radius, Shadows, Sizes, Spacing, Typography } from '../../constants/theme';
@@ -17,6 +17,11 @@ function renderOption(option, isSelected) {
       {isSelected && <Icon name="checkmark" tone="primary" />}
     </Row>
   );
+}
+
+/** On Android, Dropdown adds the status bar's height to a position that already includes it. */
+function getStatusBarCorrection() {
+  return { transform: [{ translateY: -(StatusBar.currentHeight ?? 0) }] };
 }
 
 /** A dropdown for a few `options` (`{ value, label }`). PickerInput suits a long list. */
@@ -43,7 +48,7 @@ export function SelectInput({ label, options, value, onChange, placeholder, ...f
         renderItem={renderOption}
         renderRightIcon={() => <Icon name="chevron-down" size={18} tone="muted" />}
         style={[inputStyles.box, styles.box, frameProps.error && inputStyles.invalid]}
-        containerStyle={styles.menu}
+        containerStyle={[styles.menu, getStatusBarCorrection()]}
         selectedTextStyle={styles.value}
         placeholderStyle={styles.placeholder}
       />
