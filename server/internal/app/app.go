@@ -84,7 +84,7 @@ func assembleApp(ctx context.Context, db *gorm.DB, settings config.Server, depen
 }
 
 func createHandlers(db *gorm.DB, settings config.Server, dependencies Dependencies) (*httpapi.Handlers, error) {
-	validator, err := schema.NewValidator()
+	validator, err := schema.LoadValidator()
 	if err != nil {
 		return nil, err
 	}

@@ -24,7 +24,7 @@ func (h *Handlers) bindJSON(c *gin.Context, request any) bool {
 		return false
 	}
 	schemaName := reflect.TypeOf(request).Elem().Name()
-	if err := h.Validator.Validate(schemaName, body); err != nil {
+	if _, err := h.Validator.DecodeObject(schemaName, body); err != nil {
 		abortWithError(c, apperror.New(api.ErrorCodeInvalidRequest, "%s", err))
 		return false
 	}

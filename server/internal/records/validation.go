@@ -3,16 +3,13 @@ package records
 import (
 	"fmt"
 	"slices"
-	"strconv"
 	"strings"
 	"sync"
 	"time"
 
-	"github.com/go-json-experiment/json/jsontext"
 	"github.com/google/uuid"
 
 	"marguerite/server/api"
-	"marguerite/server/internal/schema"
 )
 
 const (
@@ -63,25 +60,13 @@ func (s *Store) parseRecord(record *pushedRecord) error {
 	if len(record.document) > maxRecordBytes {
 		return fmt.Errorf("record has %d bytes, and the limit is %d", len(record.document), maxRecordBytes)
 	}
-	var data jsontext.Value
-	// The visited values have passed validation, so parsing them cannot fail.
-	err := s.Validator.VisitObject("Record", record.document, func(name string, value jsontext.Value) {
-		switch name {
-		case "type":
-			record.key.recordType = string(schema.Unquote(value))
-		case "id":
-			record.key.id, _ = uuid.ParseBytes(schema.Unquote(value))
-		case "updatedAt":
-			// JSON may write an integer as 1e3 or 1000.0. The schema's maximum is exact in a float64.
-			updatedAt, _ := strconv.ParseFloat(string(value), 64)
-			record.updatedAt = int64(updatedAt)
-		case "data":
-			data = value
-		}
-	})
+	fields, err := s.Validator.DecodeObject("Record", record.document)
 	if err != nil {
 		return err
 	}
-	schemaName := strings.ToUpper(record.key.recordType[:1]) + record.key.recordType[1:]
-	return s.Validator.Validate(schemaName, data)
+	// The schema guarantees each field's type, and its maximum for updatedAt is exact in a float64.
+	recordType := fields["type"].(string)
+	record.key = recordKey{recordType: recordType, id: uuid.MustParse(fields["id"].(string))}
+	record.updatedAt = int64(fields["updatedAt"].(float64))
+	return s.Validator.Validate(strings.ToUpper(recordType[:1])+recordType[1:], fields["data"])
 }

@@ -6,17 +6,16 @@ import (
 	"strings"
 	"time"
 
+	"github.com/getkin/kin-openapi/openapi3"
 	"github.com/google/uuid"
 )
 
-// formatValidators has nil for a format that any string meets.
-var formatValidators = map[string]func(string) error{
-	"":       nil,
-	"binary": nil,
-	"uuid":   validateUUID,
-	"date":   validateDate,
-	"email":  validateEmail,
-}
+// kin-openapi accepts any string for a format that has no validator.
+var stringFormats = openapi3.WithStringFormatValidators(map[string]openapi3.StringFormatValidator{
+	"uuid":  openapi3.NewCallbackValidator(validateUUID),
+	"date":  openapi3.NewCallbackValidator(validateDate),
+	"email": openapi3.NewCallbackValidator(validateEmail),
+})
 
 // validateUUID accepts only the canonical form, because the app compares ids as strings.
 func validateUUID(value string) error {

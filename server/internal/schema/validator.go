@@ -1,17 +1,16 @@
-// Package schema checks JSON against the schemas of the OpenAPI contract.
-//
-// It reads a document's tokens once and builds no tree, because decoding into maps for kin-openapi's
-// validator took most of the time of a large push. The tests compare the verdicts of the two.
+// Package schema checks JSON against the schemas of the OpenAPI contract, with kin-openapi.
+// Its errors name a position and a rule, never a value, because they are sent to clients.
 package schema
 
 import (
 	"bytes"
 	"errors"
 	"fmt"
-	"io"
+	"strings"
 	"sync"
 
 	"github.com/getkin/kin-openapi/openapi3"
+	"github.com/go-json-experiment/json"
 	"github.com/go-json-experiment/json/jsontext"
 
 	"marguerite/server/api"
@@ -19,69 +18,58 @@ import (
 
 // Validator is safe for concurrent use.
 type Validator struct {
-	rules    map[string]*rule
-	decoders sync.Pool
+	schemas openapi3.Schemas
 }
 
-// NewValidator compiles the embedded contract. It fails on a keyword that it would not enforce.
-func NewValidator() (*Validator, error) {
+// LoadValidator parses the embedded contract, once for each process.
+var LoadValidator = sync.OnceValues(func() (*Validator, error) {
 	contract, err := openapi3.NewLoader().LoadFromData(api.Specification)
 	if err != nil {
 		return nil, fmt.Errorf("load openapi.yaml: %w", err)
 	}
-	validator := &Validator{rules: map[string]*rule{}}
-	validator.decoders.New = func() any { return new(jsontext.Decoder) }
-	for name, reference := range contract.Components.Schemas {
-		if validator.rules[name], err = compileRule(reference.Value); err != nil {
-			return nil, fmt.Errorf("compile schema %s: %w", name, err)
-		}
+	return &Validator{schemas: contract.Components.Schemas}, nil
+})
+
+// DecodeObject returns document if it meets the object schema schemaName. It also refuses duplicate
+// names, invalid Unicode and U+0000, which neither PostgreSQL nor SQLite stores as text.
+func (v *Validator) DecodeObject(schemaName string, document []byte) (map[string]any, error) {
+	var value any
+	if err := json.Unmarshal(document, &value); err != nil {
+		return nil, describeDecodingError(schemaName, err)
 	}
-	return validator, nil
+	if containsNullCharacter(document) {
+		return nil, fmt.Errorf("%s: a string contains U+0000", schemaName)
+	}
+	if err := v.Validate(schemaName, value); err != nil {
+		return nil, err
+	}
+	return value.(map[string]any), nil
 }
 
-// Validate checks document against the schema schemaName. It also refuses duplicate names, invalid
-// Unicode and U+0000, which neither PostgreSQL nor SQLite stores as text. Its error names a JSON
-// pointer and a rule, never a value.
-func (v *Validator) Validate(schemaName string, document []byte) error {
-	return v.checkDocument(schemaName, document, (*rule).checkValue)
-}
-
-// VisitObject is Validate for an object schema. It also calls visit with the JSON of each valid
-// top-level property, which saves the caller from decoding the document again.
-func (v *Validator) VisitObject(schemaName string, document []byte, visit func(name string, value jsontext.Value)) error {
-	return v.checkDocument(schemaName, document, func(root *rule, decoder *jsontext.Decoder) error {
-		if decoder.PeekKind() != '{' {
-			return errors.New("expected type object")
-		}
-		return root.checkObject(decoder, func(name string, start, end int64) {
-			visit(name, bytes.TrimLeft(document[start:end], ": \t\r\n"))
-		})
-	})
-}
-
-func (v *Validator) checkDocument(schemaName string, document []byte, check func(*rule, *jsontext.Decoder) error) error {
-	root, isDefined := v.rules[schemaName]
+// Validate checks a decoded value against the schema schemaName.
+func (v *Validator) Validate(schemaName string, value any) error {
+	reference, isDefined := v.schemas[schemaName]
 	if !isDefined {
 		return fmt.Errorf("schema %s is not defined", schemaName)
 	}
-	decoder := v.decoders.Get().(*jsontext.Decoder)
-	defer v.decoders.Put(decoder)
-	// checkObject finds duplicate names at no cost.
-	decoder.Reset(bytes.NewBuffer(document), jsontext.AllowDuplicateNames(true))
-
-	if err := check(root, decoder); err != nil {
-		return fmt.Errorf("%s%.200s: %w", schemaName, decoder.StackPointer(), hideSyntaxDetails(err))
-	}
-	if _, err := decoder.ReadToken(); !errors.Is(err, io.EOF) {
-		return fmt.Errorf("%s: expected one JSON value", schemaName)
-	}
-	return nil
-}
-
-// hideSyntaxDetails replaces the decoder's message, which quotes the input.
-func hideSyntaxDetails(err error) error {
-	if syntaxError, isSyntaxError := errors.AsType[*jsontext.SyntacticError](err); isSyntaxError {
-		return fmt.Errorf("invalid JSON or Unicode at byte %d", syntaxError.ByteOffset)
+	err := reference.Value.VisitJSON(value, stringFormats)
+	if violation, isViolation := errors.AsType[*openapi3.SchemaError](err); isViolation {
+		// Reason can quote the name of an unknown property, which has no length limit.
+		return fmt.Errorf("%s/%s: %.300s", schemaName, strings.Join(violation.JSONPointer(), "/"), violation.Reason)
 	}
 	return err
+}
+
+// containsNullCharacter takes valid JSON, in which U+0000 is always escaped.
+func containsNullCharacter(document []byte) bool {
+	withoutEscapedBackslashes := bytes.ReplaceAll(document, []byte(`\\`), nil)
+	return bytes.Contains(withoutEscapedBackslashes, []byte(`\u0000`))
+}
+
+// describeDecodingError replaces the decoder's message, which quotes the input.
+func describeDecodingError(schemaName string, err error) error {
+	if syntaxError, isSyntaxError := errors.AsType[*jsontext.SyntacticError](err); isSyntaxError {
+		return fmt.Errorf("%s: invalid JSON, invalid Unicode or a duplicate name at byte %d", schemaName, syntaxError.ByteOffset)
+	}
+	return fmt.Errorf("%s: a number is out of range", schemaName)
 }
