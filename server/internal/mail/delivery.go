@@ -8,6 +8,8 @@ import (
 
 	"gorm.io/gorm"
 	"gorm.io/gorm/clause"
+
+	"marguerite/server/api"
 )
 
 const (
@@ -47,7 +49,7 @@ func (o *Outbox) deliverNext(tx *gorm.DB) error {
 	}
 	if !row.ExpiresAt.After(o.Now()) {
 		o.Logger.Error("mail expired before delivery", "messageId", row.ID, "attemptCount", row.AttemptCount)
-		return tx.Delete(&row).Error
+		return o.abandonMessage(tx, row)
 	}
 	err := o.Sender.Send(tx.Statement.Context, row.Message)
 	if err == nil {
@@ -55,9 +57,27 @@ func (o *Outbox) deliverNext(tx *gorm.DB) error {
 	}
 	if errors.Is(err, ErrRefused) {
 		o.Logger.Error("mail refused", "messageId", row.ID, "error", err)
-		return tx.Delete(&row).Error
+		return o.abandonMessage(tx, row)
 	}
 	retryDelay := firstRetryDelay << min(row.AttemptCount, maxRetryDoublings)
 	o.Logger.Warn("mail delivery failed", "messageId", row.ID, "retryDelay", retryDelay.String(), "error", err)
 	return tx.Model(&row).Updates(outboxMessage{AttemptCount: row.AttemptCount + 1, NextAttemptAt: o.Now().Add(retryDelay)}).Error
+}
+
+// abandonMessage deletes an undeliverable row, or turns an order into a notice to its sender. The row
+// is reused because an insert would lock the account, and deadlock with a deletion that waits for row.
+func (o *Outbox) abandonMessage(tx *gorm.DB, row outboxMessage) error {
+	if isOrder := row.ReplyTo != ""; !isOrder {
+		return tx.Delete(&row).Error
+	}
+	var language api.Language
+	if err := tx.Raw("SELECT language FROM accounts WHERE id = ?", row.AccountID).Row().Scan(&language); err != nil {
+		return fmt.Errorf("read the account's language: %w", err)
+	}
+	subject, body, err := renderTemplate(orderUndelivered, language, row.Message)
+	if err != nil {
+		return err
+	}
+	notice := Message{ID: row.ID, Recipient: row.ReplyTo, SenderName: productName, Subject: subject, Body: body}
+	return tx.Save(o.newRow(row.AccountID, notice, messageLifetime)).Error
 }

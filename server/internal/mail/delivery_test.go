@@ -104,3 +104,42 @@ func TestConcurrentReplicasDeliverEachMessageOnce(t *testing.T) {
 
 	assert.Len(t, cluster.DeliverMail(), messageCount)
 }
+
+func TestRefusedOrderIsReturnedToTheFlorist(t *testing.T) {
+	cluster := servertest.StartCluster(t)
+	client, order := cluster.SignUpVerified(), servertest.NewOrder()
+	cluster.Relay.RefuseRecipient(order.To)
+
+	client.Post("/mail/order", order).RequireStatus(http.StatusAccepted)
+
+	messages := cluster.DeliverMail()
+	require.Equal(t, []string{"Your order was not delivered"}, listSubjects(messages))
+	assert.Equal(t, []string{client.Account.Email}, messages[0].Recipients)
+	assert.Contains(t, messages[0].Body, order.To)
+	assert.Contains(t, messages[0].Body, order.Text)
+}
+
+func TestExpiredOrderIsReturnedInTheAccountsLanguage(t *testing.T) {
+	cluster := servertest.StartCluster(t)
+	client := cluster.SignUpVerified()
+	client.Send(http.MethodPatch, "/account", api.UpdateAccountRequest{Language: api.LanguageFr}).RequireStatus(http.StatusOK)
+	cluster.Relay.SetFailureCode(451)
+	client.Post("/mail/order", servertest.NewOrder()).RequireStatus(http.StatusAccepted)
+	require.Empty(t, cluster.DeliverMail())
+
+	cluster.Relay.SetFailureCode(0)
+	cluster.Clock.Advance(73 * time.Hour)
+
+	assert.Equal(t, []string{"Votre commande n’a pas été remise"}, listSubjects(cluster.DeliverMail()))
+}
+
+func TestRefusedNoticeOfAnUndeliveredOrderIsDropped(t *testing.T) {
+	cluster := servertest.StartCluster(t)
+	client := cluster.SignUpVerified()
+	cluster.Relay.SetFailureCode(550)
+
+	client.Post("/mail/order", servertest.NewOrder()).RequireStatus(http.StatusAccepted)
+
+	assert.Empty(t, cluster.DeliverMail())
+	assert.Zero(t, cluster.CountRows("outbox_messages", "true"))
+}

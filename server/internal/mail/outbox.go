@@ -68,11 +68,14 @@ func (o *Outbox) EnqueueCode(tx *gorm.DB, recipient Recipient, name Template, co
 }
 
 func (o *Outbox) enqueueMessage(tx *gorm.DB, accountID *uuid.UUID, message Message, lifetime time.Duration) error {
-	now := o.Now()
 	message.ID = uuid.New()
-	row := outboxMessage{Message: message, AccountID: accountID, NextAttemptAt: now, ExpiresAt: now.Add(lifetime)}
-	if err := tx.Create(&row).Error; err != nil {
+	if err := tx.Create(o.newRow(accountID, message, lifetime)).Error; err != nil {
 		return fmt.Errorf("enqueue message: %w", err)
 	}
 	return nil
+}
+
+func (o *Outbox) newRow(accountID *uuid.UUID, message Message, lifetime time.Duration) *outboxMessage {
+	now := o.Now()
+	return &outboxMessage{Message: message, AccountID: accountID, NextAttemptAt: now, ExpiresAt: now.Add(lifetime)}
 }

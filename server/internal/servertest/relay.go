@@ -41,9 +41,10 @@ type Relay struct {
 	// Sender is configured for this relay.
 	Sender mail.SMTPSender
 
-	mutex       sync.Mutex
-	received    []ReceivedMail
-	failureCode int
+	mutex            sync.Mutex
+	received         []ReceivedMail
+	failureCode      int
+	unknownRecipient string
 }
 
 // StartRelay starts a relay that offers the given SMTP_SECURITY. Its password is Password.
@@ -73,6 +74,13 @@ func (r *Relay) SetFailureCode(code int) {
 	r.mutex.Lock()
 	defer r.mutex.Unlock()
 	r.failureCode = code
+}
+
+// RefuseRecipient makes the relay answer RCPT TO with 550 for address only.
+func (r *Relay) RefuseRecipient(address string) {
+	r.mutex.Lock()
+	defer r.mutex.Unlock()
+	r.unknownRecipient = address
 }
 
 // TakeMail returns the messages received since the last call.
@@ -120,6 +128,9 @@ func (s *relaySession) Auth(string) (sasl.Server, error) {
 func (s *relaySession) Rcpt(recipient string, _ *smtp.RcptOptions) error {
 	s.relay.mutex.Lock()
 	defer s.relay.mutex.Unlock()
+	if recipient == s.relay.unknownRecipient {
+		return &smtp.SMTPError{Code: 550, Message: "no such mailbox"}
+	}
 	if s.relay.failureCode != 0 {
 		return &smtp.SMTPError{Code: s.relay.failureCode, Message: "cannot deliver to " + recipient}
 	}
