@@ -237,6 +237,7 @@ paths:
     get:
       operationId: openLiveUpdates
       summary: Open a WebSocket that announces changes
+      description: An account with 50 sockets on the replica gets `rate_limited`.
       responses:
         '101':
           description: The server sends the text `changed`, and closes with code 4401 when the session ends.

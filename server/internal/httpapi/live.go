@@ -30,8 +30,11 @@ func (h *Handlers) OpenLiveUpdates(c *gin.Context) {
 		c.Status(http.StatusSwitchingProtocols)
 		return upgrader.Upgrade(c.Writer, c.Request, nil)
 	}
-	h.Hub.Attach(session.AccountID, upgrade, func(ctx context.Context) error {
+	err := h.Hub.Attach(session.AccountID, upgrade, func(ctx context.Context) error {
 		_, err := h.Accounts.GetSession(ctx, session.ID)
 		return err
 	})
+	if err != nil {
+		abortWithError(c, err)
+	}
 }

@@ -3,6 +3,7 @@ package realtime_test
 import (
 	"net/http"
 	"testing"
+	"time"
 
 	"github.com/gorilla/websocket"
 	"github.com/stretchr/testify/require"
@@ -88,4 +89,31 @@ func TestRequestWithoutAnUpgradeIsRefused(t *testing.T) {
 	client := servertest.StartCluster(t).SignUp()
 
 	client.Get("/sync/live").RequireError(http.StatusBadRequest, api.ErrorCodeInvalidRequest)
+}
+
+// openMaxSockets returns the last of the sockets that bring client's account to its limit.
+func openMaxSockets(client *servertest.Client) (socket servertest.Socket) {
+	for range realtime.MaxAccountSockets {
+		socket = client.OpenSocket()
+	}
+	return socket
+}
+
+func TestSocketLimitAppliesToEachAccount(t *testing.T) {
+	cluster := servertest.StartCluster(t)
+	owner := cluster.SignUp()
+
+	openMaxSockets(owner)
+
+	cluster.SignIn(owner).Get("/sync/live").RequireError(http.StatusTooManyRequests, api.ErrorCodeRateLimited)
+	cluster.SignUp().OpenSocket()
+}
+
+func TestClosedSocketNoLongerCountsTowardsTheLimit(t *testing.T) {
+	client := servertest.StartCluster(t).SignUp()
+
+	require.NoError(t, openMaxSockets(client).Close())
+
+	isBelowLimit := func() bool { return client.Get("/sync/live").Status != http.StatusTooManyRequests }
+	require.Eventually(t, isBelowLimit, servertest.Timeout, 10*time.Millisecond)
 }
