@@ -2,6 +2,7 @@ package account
 
 import (
 	"context"
+	"database/sql"
 	"errors"
 	"fmt"
 	"time"
@@ -54,9 +55,11 @@ func (s *Service) Authenticate(ctx context.Context, token string) (Session, erro
 
 // GetSession fails with unauthorized when the session is revoked or expired.
 func (s *Service) GetSession(ctx context.Context, sessionID uuid.UUID) (Session, error) {
-	var session Session
-	err := s.DB.WithContext(ctx).Take(&session, "id = ? AND expires_at > ?", sessionID, s.Now()).Error
-	if errors.Is(err, gorm.ErrRecordNotFound) {
+	// Every request runs this query, so it skips GORM's query builder and reflection.
+	const query = "SELECT account_id, expires_at FROM sessions WHERE id = ? AND expires_at > ?"
+	session := Session{ID: sessionID}
+	err := s.DB.WithContext(ctx).Raw(query, sessionID, s.Now()).Row().Scan(&session.AccountID, &session.ExpiresAt)
+	if errors.Is(err, sql.ErrNoRows) {
 		return session, apperror.ErrUnauthorized
 	}
 	return session, err
