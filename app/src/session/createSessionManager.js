@@ -1,4 +1,5 @@
 import { createApiClient } from '../api/createApiClient';
+import { createSerialQueue } from '../db/createSerialQueue';
 import { openShop } from './openShop';
 
 /**
@@ -18,18 +19,12 @@ export function createSessionManager(services) {
   const anonymousClient = createApiClient({ httpClient, getToken: () => null });
   const listeners = new Set();
   let state = { ...EMPTY_STATE, status: 'loading' };
-  let queueTail = Promise.resolve();
+  // Transitions run one at a time, so that a database is never opened while it is being removed.
+  const { enqueue } = createSerialQueue();
 
   function setState(status, fields) {
     state = { ...EMPTY_STATE, status, ...fields };
     listeners.forEach((listener) => listener());
-  }
-
-  /** Transitions run one at a time, so that a database is never opened while it is being removed. */
-  function enqueue(transition) {
-    const result = queueTail.then(transition);
-    queueTail = result.catch(() => {});
-    return result;
   }
 
   /** For a transition whose failure leaves no screen to report it. */
