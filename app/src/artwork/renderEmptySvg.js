@@ -70,6 +70,14 @@ const SCENES = {
     fillPath('M24 52h52l6 9H18z', kraft.light, createOutline(kraft.light, 1.5)),
     drawRect([42, 67, 16, 5], 2.5, kraft.dark),
   ],
+  scan: () => [
+    drawRect([30, 24, 38, 51], 2, Fixed.paper, PAPER_EDGE),
+    strokePath('M36 32h13', pink.medium, 3),
+    strokePath('M36 41h15M58 41h4M36 56h12M58 56h4M36 64h16', blush.medium, 2.2),
+    strokePath('M23 28v-6q0-4 4-4h6M65 18h6q4 0 4 4v6M23 71v6q0 4 4 4h6', pink.dark, 2.4),
+    strokePath('M22 48.5h54', pink.medium, 1.8),
+    drawCornerFlower('daisy', 'pink'),
+  ],
   orders: () => [
     drawRect([25, 21, 46, 60], 5, kraft.medium),
     drawRect([29, 27, 38, 50], 2, Fixed.paper),

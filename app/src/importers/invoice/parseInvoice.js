@@ -33,7 +33,8 @@ const MAXIMUM_FRAGMENTS_PER_PAGE = 3000;
  * @property {number | null} totalHT As printed, so that it can be checked against the lines.
  * @property {number | null} taxAmount
  * @property {number | null} totalTTC
- * @property {boolean} isTaxIncluded Whether the printed prices included tax, which was removed.
+ * @property {boolean} isTaxIncluded Whether the printed prices included tax, which was removed
+ *   unless `keepsIncludedTax`.
  */
 
 function sumTotals(entries) {
@@ -68,12 +69,13 @@ function readPages(pages) {
  * Reads an invoice from the text of its pages, with no template.
  *
  * @param {{ text: string, cornerPoints: { x: number, y: number }[] }[][]} pages
- * @param {{ country: string, shopName?: string }} options The shop's country decides whether 03/04
- *   is in March. Its name, when given, is never taken for the supplier's.
+ * @param {{ country: string, shopName?: string, keepsIncludedTax?: boolean }} options The shop's
+ *   country decides whether 03/04 is in March. Its name, when given, is never taken for the
+ *   supplier's. `keepsIncludedTax` leaves tax-included lines and charges as printed.
  * @returns {Invoice}
  * @throws {AppError} `invoice_too_dense` for a page of more than 3,000 fragments.
  */
-export function parseInvoice(pages, { country, shopName = '' }) {
+export function parseInvoice(pages, { country, shopName = '', keepsIncludedTax = false }) {
   const { tables, hasCents } = readPages(pages);
   const entries = tables.map(classifyEntries);
   const printedLines = entries.flatMap(({ lines }) => lines);
@@ -86,7 +88,8 @@ export function parseInvoice(pages, { country, shopName = '' }) {
   const includesTax = isTaxIncluded(lineSum + chargeSum, totals, rowsBelow);
   const printedSum = (includesTax ? totals.totalTTC : totals.totalHT) ?? lineSum + chargeSum;
   const lines = reconcileRepairs(printedLines, printedSum - lineSum - chargeSum);
-  const convertToNet = (list) => (includesTax ? removeIncludedTax(list, totals, rowsBelow) : list);
+  const removesTax = includesTax && !keepsIncludedTax;
+  const convertToNet = (list) => (removesTax ? removeIncludedTax(list, totals, rowsBelow) : list);
 
   return {
     supplier: tables.length > 0 ? readSupplier(tables[0], shopName) : null,

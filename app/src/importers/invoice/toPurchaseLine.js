@@ -7,7 +7,7 @@ function isNearer(price, first, second) {
 }
 
 function resolvePriceUnit(line, item, unitsPerPack, knownUnitPrice) {
-  if (line.priceUnit === 'stem' || line.priceUnit === 'pack') return line.priceUnit;
+  if (hasExplicitUnit(line)) return line.priceUnit;
   // An invoice's "piece" or "each" can be one article or one pack of them.
   if (knownUnitPrice > 0) {
     const isPerPack = isNearer(line.unitPriceHT, knownUnitPrice * unitsPerPack, knownUnitPrice);
@@ -27,6 +27,20 @@ function resolvePackSize(line, item, knownUnitPrice) {
   return countsPacksAsUnits ? 1 : printedSize;
 }
 
+/** Converts `line` to packs, given that its quantity and price are for one `priceUnit`. */
+export function convertToPacks(line, priceUnit, unitsPerPack) {
+  const pricedUnitsPerPack = priceUnit === 'pack' ? 1 : unitsPerPack;
+  return {
+    qty: line.quantity / pricedUnitsPerPack,
+    unitPriceHT: removeNoise(line.unitPriceHT * pricedUnitsPerPack),
+    unitsPerPack,
+  };
+}
+
+export function hasExplicitUnit(line) {
+  return line.priceUnit === 'stem' || line.priceUnit === 'pack';
+}
+
 /**
  * Converts a line of an invoice to a line of a purchase of `item`.
  *
@@ -43,13 +57,9 @@ export function toPurchaseLine(line, item) {
   const knownUnitPrice = item.price ? getUnitPrice(item.price) : 0;
   const unitsPerPack = resolvePackSize(line, item, knownUnitPrice);
   const priceUnit = resolvePriceUnit(line, item, unitsPerPack, knownUnitPrice);
-  const pricedUnitsPerPack = priceUnit === 'pack' ? 1 : unitsPerPack;
-  const isUnitPrinted = line.priceUnit === 'stem' || line.priceUnit === 'pack';
   return {
-    qty: line.quantity / pricedUnitsPerPack,
-    unitPriceHT: removeNoise(line.unitPriceHT * pricedUnitsPerPack),
-    unitsPerPack,
+    ...convertToPacks(line, priceUnit, unitsPerPack),
     priceUnit,
-    isUnitGuessed: !isUnitPrinted && knownUnitPrice === 0 && unitsPerPack > 1,
+    isUnitGuessed: !hasExplicitUnit(line) && knownUnitPrice === 0 && unitsPerPack > 1,
   };
 }

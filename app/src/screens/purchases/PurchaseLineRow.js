@@ -19,19 +19,20 @@ import { PriceChangeBadge } from './PriceChangeBadge';
  * @param {object} props.item
  * @param {import('../../domain/prices').PriceEntry | null} [props.previousPrice] A real one adds the
  *   change as a badge.
+ * @param {string} [props.subtitle] Replaces the quantities and the price.
  */
-export function PurchaseLineRow({ line, item, previousPrice, onPress }) {
+export function PurchaseLineRow({ line, item, previousPrice, subtitle, onPress }) {
   const { t } = useTranslation('purchases');
   const format = useFormat();
   const packs = format.quantity(line.qty, getPackUnit(item));
   const units = format.quantity(getLineUnitCount(line), item.unit);
   const price = line.unitPriceHT === null ? '' : ` × ${format.unitPrice(line.unitPriceHT)}`;
-  const subtitle =
+  const defaultSubtitle =
     line.unitsPerPack === 1 ? units + price : `${packs}${price} · ${preventWrap(units)}`;
   const rowProps = {
     leading: <ItemPicture shape={item.shape} color={item.color} />,
     title: item.name,
-    subtitle,
+    subtitle: subtitle ?? defaultSubtitle,
     isStruckThrough: item.deleted,
     onPress,
   };

@@ -1,1 +1,6 @@
-export const scanRoutes = [];
+import { withPremium } from '../premium/withPremium';
+import { InvoiceScanScreen } from './InvoiceScanScreen';
+
+export const scanRoutes = [
+  { name: 'InvoiceScan', component: withPremium(InvoiceScanScreen, 'invoiceScan') },
+];
