@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Banner, Chip, Row } from '../../components';
+import { Banner, Chip, Row, waitForSheetDismissal } from '../../components';
 import { Spacing } from '../../constants/theme';
 import { setItem, setLine } from '../../importers/invoice/review/entries';
 import { InvoicePhotoSheet } from '../purchases/InvoicePhotoSheet';
@@ -14,6 +14,12 @@ export function EntryLineSheet({ entry, editor, uris }) {
   const { describePrintedLine } = useLineLabels();
   const [childSheet, setChildSheet] = useState(null);
   const closeChildSheet = () => setChildSheet(null);
+
+  async function selectItem(item) {
+    closeChildSheet();
+    await waitForSheetDismissal();
+    editor.saveEntry(setItem(entry, item));
+  }
 
   return (
     <PurchaseLineSheet
@@ -33,11 +39,7 @@ export function EntryLineSheet({ entry, editor, uris }) {
       </Row>
       {childSheet === 'photo' && <InvoicePhotoSheet uris={uris} onClose={closeChildSheet} />}
       {childSheet === 'itemPicker' && (
-        <EntryItemPicker
-          entry={entry}
-          onSelect={(item) => editor.saveEntry(setItem(entry, item))}
-          onClose={closeChildSheet}
-        />
+        <EntryItemPicker entry={entry} onSelect={selectItem} onClose={closeChildSheet} />
       )}
     </PurchaseLineSheet>
   );

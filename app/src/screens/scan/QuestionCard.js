@@ -6,7 +6,10 @@ export function QuestionCard({ answers, ...rowProps }) {
     <Button key={answer.label} variant="outline" {...answer} />
   ));
   return (
-    <RowCard tone="warning" footer={<Columns count={2}>{buttons}</Columns>}>
+    <RowCard
+      tone="warning"
+      footer={<Columns count={buttons.length > 2 ? 1 : 2}>{buttons}</Columns>}
+    >
       <ListRow iconTone="warning" {...rowProps} />
     </RowCard>
   );

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { getLineUnitCount, getLineUnitPrice, getPackUnit } from '../../domain/purchases';
+import { preventWrap } from '../../formatting/preventWrap';
 import { useFormat } from '../../hooks/useFormat';
 
 export function useLineLabels() {
@@ -12,7 +13,7 @@ export function useLineLabels() {
   }
 
   function describeNumbers({ quantity, unitPriceHT }) {
-    return `${format.number(quantity)} × ${format.unitPrice(unitPriceHT)}`;
+    return preventWrap(`${format.number(quantity)} × ${format.unitPrice(unitPriceHT)}`);
   }
 
   function describePrintedLine(printedLine) {
