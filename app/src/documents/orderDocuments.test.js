@@ -50,3 +50,8 @@ test('the sheet escapes the supplier name', () => {
   const sheet = renderOrderSheet(CONTEXT, { supplier: { name: '<b>A&B' }, lines: LINES });
   expect(sheet).toContain('<h1>Order for &lt;b&gt;A&amp;B</h1>');
 });
+
+test('the sheet of a sent order shows the date it was sent', () => {
+  const order = { supplier: null, lines: LINES, date: '2027-03-02' };
+  expect(renderOrderSheet(CONTEXT, order)).toContain('2 Mar 2027');
+});

@@ -25,9 +25,9 @@ function renderLine(context, line) {
 /**
  * The order as the supplier receives it. It holds no price.
  * @param {import('./renderDocument').DocumentContext} context
- * @param {{supplier: object | null, lines: {item: object, qty: number}[]}} order
+ * @param {{supplier: object | null, lines: {item: object, qty: number}[], date?: string}} order
  */
-export function renderOrderSheet(context, { supplier, lines }) {
+export function renderOrderSheet(context, { supplier, lines, date = context.today }) {
   const { t } = context;
   const label = t('document.label');
   const title = supplier ? t('document.title', { name: supplier.name }) : label;
@@ -46,5 +46,5 @@ export function renderOrderSheet(context, { supplier, lines }) {
       </tbody>
     </table>
     <p class="panel">${t('document.confirmation')}</p>`;
-  return renderDocument(context, { title, label, body, styles: STYLES });
+  return renderDocument({ ...context, today: date }, { title, label, body, styles: STYLES });
 }

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Button, CardList, Screen } from '../../components';
 import { setOrderStatus } from '../../db/orderRepository';
+import { toDateString } from '../../domain/calendar';
 import { useUndoableWrite } from '../../hooks/useUndoableWrite';
 import { OrderedLineRow } from './OrderedLineRow';
 import { OrderSummary } from './OrderSummary';
@@ -20,7 +21,7 @@ export function OrderDetail({ order, supplier, lines, eventShares, purchase, con
     label: t('actions.share'),
     icon: 'share-outline',
     isIconOnly: true,
-    onPress: () => shareOrder({ supplier, lines }),
+    onPress: () => shareOrder({ supplier, lines, date: toDateString(order.sentAt) }),
   };
 
   function receiveOrder() {

@@ -1,7 +1,7 @@
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, CardList } from '../../components';
+import { CardList, ListRow } from '../../components';
 import { buildSupplierGroups, countLowItems } from '../../domain/orderForm';
 import { ItemPickerSheet } from '../catalogue/ItemPickerSheet';
 import { SupplierPickerSheet } from '../suppliers/SupplierPickerSheet';
@@ -12,6 +12,8 @@ import { OrderMailSheet } from './OrderMailSheet';
 import { OrderRow } from './OrderRow';
 import { SupplierActions } from './SupplierActions';
 import { SupplierHeader } from './SupplierHeader';
+
+const ADD_ITEM_ENTRY = { id: 'addItem' };
 
 function buildGroupSection(group) {
   const lineEntries = group.formLines.map((line) => ({ id: line.key, group, line }));
@@ -33,7 +35,19 @@ export function OrderForm({ form, actions }) {
   const lowCounts = countLowItems(form);
   const hasLines = groups.length > 0;
 
-  function renderEntry({ order, group, line }) {
+  function renderEntry({ id, order, group, line }) {
+    if (id === ADD_ITEM_ENTRY.id) {
+      return (
+        <ListRow
+          icon="add"
+          iconTone="primary"
+          title={t('form.addItem')}
+          titleTone="primary"
+          hasChevron={false}
+          onPress={openItemPicker}
+        />
+      );
+    }
     if (order) return <OrderRow order={order} />;
     if (!line) {
       return (
@@ -79,15 +93,11 @@ export function OrderForm({ form, actions }) {
       <CardList
         sections={[
           ...groups.map(buildGroupSection),
+          { items: hasLines ? [ADD_ITEM_ENTRY] : [] },
           { title: t('status.sent'), items: openOrderEntries },
         ]}
         renderItem={renderEntry}
         header={header}
-        footer={
-          hasLines && (
-            <Button variant="text" icon="add" label={t('form.addItem')} onPress={openItemPicker} />
-          )
-        }
         empty={emptyState}
       />
       {sheet?.type === 'item' && (

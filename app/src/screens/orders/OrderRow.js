@@ -13,6 +13,7 @@ export function OrderRow({ order }) {
   const format = useFormat();
   const navigation = useNavigation();
   const { id, status, supplier, firstItem } = order;
+  const name = supplier?.name ?? t('noSupplier');
   const isOpen = status === 'sent';
   const sentLabel = t('sentOn', { date: format.shortDate(toDateString(order.sentAt)) });
   const receiveOrder = () => navigation.navigate('PurchaseForm', { orderId: id });
@@ -26,10 +27,18 @@ export function OrderRow({ order }) {
           <IconTile icon="cart-outline" />
         )
       }
-      title={supplier?.name ?? t('noSupplier')}
+      title={name}
       subtitle={`${sentLabel} · ${t('itemCount', { count: order.lines.length })}`}
       trailing={!isOpen && <OrderStatusBadge status={status} />}
-      control={isOpen && <TextLink label={t('receive')} onPress={receiveOrder} />}
+      control={
+        isOpen && (
+          <TextLink
+            label={t('receive')}
+            accessibilityLabel={t('receiveLabel', { name })}
+            onPress={receiveOrder}
+          />
+        )
+      }
       onPress={() => navigation.navigate('OrderDetail', { id })}
     />
   );

@@ -12,7 +12,9 @@ export function OrderSummary({ order, supplier, lines, purchase }) {
   const { t } = useTranslation('orders');
   const format = useFormat();
   const navigation = useNavigation();
-  const summary = useLinesSummary(lines);
+  const outlaySummary = useLinesSummary(lines);
+  // The outlay uses today's prices, which say nothing about a closed order.
+  const summary = order.status === 'sent' ? outlaySummary : t('itemCount', { count: lines.length });
   return (
     <>
       <Card gap={Spacing.xs}>

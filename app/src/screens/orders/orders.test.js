@@ -44,7 +44,7 @@ describe('Order form', () => {
 
   test('an added item can be removed again', async () => {
     await openOrderForm({ seedMore: (store) => addItem(store, { name: 'Fern' }) });
-    await pressControl('Add another item');
+    await pressControl(/Add another item/);
     await pressControl(/Fern/);
     await pressControl('Remove quantity of Fern');
     await waitFor(() => expect(screen.queryByText('No supplier')).toBeNull());
@@ -85,7 +85,7 @@ describe('Order form', () => {
   test('receiving an order adds its stems to the stock', async () => {
     const { store, seeded } = await openOrderForm();
     await pressControl('Mark sent');
-    await pressControl('Receive');
+    await pressControl('Receive the order: S');
     await pressControl('Confirm purchase');
     await screen.findByText('Nothing to order');
     expect((await readItem(store, seeded.rose)).stockQty).toBe(80);
@@ -99,7 +99,7 @@ describe('Order form', () => {
         await store.write((db) => saveSentOrder(db, { supplierId: null, lines }));
       },
     });
-    await pressControl(/No supplier/);
+    await pressControl(/^No supplier/);
     await pressControl('Cancel the order');
     expect(await screen.findByText('Cancelled')).toBeOnTheScreen();
   });

@@ -2,6 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 
 import { useAuth } from '../../context/AuthContext';
 import { useStore } from '../../context/StoreContext';
+import { saveOrderEdits } from '../../db/orders/orderEdits';
 import { assertOrderSize, markOrderSent } from '../../db/orders/sendOrder';
 import { saveSupplier } from '../../db/supplierRepository';
 import { deriveId } from '../../domain/deriveId';
@@ -18,9 +19,11 @@ export function useOrderMail(group, message) {
 
   async function mailOrder(to) {
     assertOrderSize(group);
-    if (to !== supplier.email) {
-      await store.write((db) => saveSupplier(db, { id: supplier.id, email: to }));
-    }
+    await store.write(async (db) => {
+      if (to !== supplier.email) await saveSupplier(db, { id: supplier.id, email: to });
+      // Fixes the quantities, so that a sale before a retry does not change the order id.
+      await saveOrderEdits(db, group.formLines);
+    });
     // The server ignores a repeated id, so a retry after a lost response sends no second mail.
     const id = deriveId('orderMail', getOrderId(group), to.toLowerCase());
     await apiClient.sendOrderMail({ id, to, ...message });

@@ -8,7 +8,7 @@ import { useSharePdf } from '../../hooks/useSharePdf';
 import { useToast } from '../../hooks/useToast';
 import { useOrderMessage } from './useOrderMessage';
 
-/** Returns `shareOrder({supplier, lines}, extraActions?)`, which opens the menu of formats. */
+/** Returns `shareOrder({supplier, lines, date?}, extraActions?)`, which opens the format menu. */
 export function useShareOrder(contactDetails) {
   const { t } = useTranslation('orders');
   const { sharing } = useServices();
