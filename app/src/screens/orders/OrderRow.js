@@ -15,7 +15,7 @@ export function OrderRow({ order }) {
   const { id, status, supplier, firstItem } = order;
   const name = supplier?.name ?? t('noSupplier');
   const isOpen = status === 'sent';
-  const sentLabel = t('sentOn', { date: format.shortDate(toDateString(order.sentAt)) });
+  const sentLabel = t('history.sentOn', { date: format.shortDate(toDateString(order.sentAt)) });
   const receiveOrder = () => navigation.navigate('PurchaseForm', { orderId: id });
 
   return (
