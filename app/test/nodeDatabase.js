@@ -6,6 +6,8 @@ const toPlainRow = (row) => ({ ...row });
 /** The part of expo-sqlite's async API that the app uses, over node:sqlite. */
 export function openNodeDatabase(path = ':memory:') {
   const database = new DatabaseSync(path);
+  // expo-sqlite is compiled with SQLITE_TEMP_STORE=2, so statement journals stay in memory.
+  database.exec('PRAGMA temp_store = MEMORY');
   return {
     execAsync: async (sql) => database.exec(sql),
     runAsync: async (sql, parameters = []) => database.prepare(sql).run(...parameters),

@@ -73,7 +73,7 @@ test('till import and linking', async ({ openDevice, t, capture }) => {
   await pressButton(t('till:linking.kinds.notASale'));
   await pressButton(t('common:actions.yes'));
   await page.getByRole('radio', { name: t('till:linking.views.linked'), exact: true }).click();
-  await capture('linked');
+  await captureWithText('linked', t('till:linking.kinds.notASale'));
   await goBack();
   await goBack();
 

@@ -1,7 +1,8 @@
 import { parseDate } from './calendar';
 import { sumBy } from './collections';
 import { deriveId } from './deriveId';
-import { getMoveTime } from './stock';
+
+const DEFAULT_TIME = '12:00';
 
 /**
  * Returns `getNextSaleId(row)`, which derives an id from the row and from the number of identical
@@ -18,8 +19,7 @@ export function createSaleIdGenerator() {
 }
 
 /** Returns when a till row moved stock, in epoch milliseconds, and never later than `now`. */
-export function getRowTime({ date, time }, now) {
-  if (!time) return getMoveTime(date, now);
+export function getRowTime({ date, time = DEFAULT_TIME }, now) {
   const [hour, minute] = time.split(':').map(Number);
   return Math.min(parseDate(date, hour, minute).getTime(), now);
 }

@@ -108,6 +108,11 @@ describe('costing', () => {
     expect((await readSales(store)).map((sale) => sale.vatRate)).toEqual([0, 10, 20]);
   });
 
+  test('a row of today with no time is dated noon', async () => {
+    await importTillRows(store, { date: '2027-04-10' });
+    expect(await readSales(store)).toMatchObject([{ at: parseDate('2027-04-10', 12).getTime() }]);
+  });
+
   test("a sale takes the file's time, but never one later than now", async () => {
     await importTillRows(store, { time: '09:30' }, { date: '2027-04-10', time: '23:00' });
 

@@ -14,10 +14,9 @@ export function LinkTargetSheet({ entry, onSelect, onClose }) {
   const header = (
     <>
       <Row isWrapping>
-        {Object.entries(ICON_BY_KIND).map(([kind, icon]) => (
+        {Object.keys(ICON_BY_KIND).map((kind) => (
           <Chip
             key={kind}
-            icon={icon}
             label={t(`linking.kinds.${kind}`)}
             isSelected={entry.kind === kind}
             onPress={() => onSelect({ kind, compositionId: null })}

@@ -42,8 +42,18 @@ export function UnlinkedNameRow({ entry, onAccept, onChoose }) {
       </ListRow>
       <View style={styles.buttons}>
         <Columns>
-          <Button variant="outline" label={t('actions.yes')} onPress={onAccept} />
-          <Button variant="outline" label={t('actions.choose')} onPress={onChoose} />
+          <Button
+            variant="outline"
+            label={t('actions.yes')}
+            accessibilityHint={name}
+            onPress={onAccept}
+          />
+          <Button
+            variant="outline"
+            label={t('actions.choose')}
+            accessibilityHint={name}
+            onPress={onChoose}
+          />
         </Columns>
       </View>
     </>
