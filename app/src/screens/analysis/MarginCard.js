@@ -18,7 +18,7 @@ export function MarginCard({ analysis }) {
       />
       <MarginChart series={series} periodKind={period.kind} />
       <Divider />
-      <Row isSpread>
+      <Row isSpread isWrapping>
         <Stat
           size="small"
           label={t('summary.salesHT', format.taxTerms)}

@@ -19,11 +19,14 @@ function getLabelProps(label, windowWidth) {
   return { variant: 'heading', numberOfLines: 2 };
 }
 
-/** Takes the `selection` of usePeriodQuery. The period's name opens the list of earlier ones. */
+/**
+ * Takes the `selection` of usePeriodQuery. The period's name opens the list of earlier ones.
+ * With large text, the control moves under a name that does not fit beside it.
+ */
 export function PeriodSelector({ period, currentPeriod, onKindChange, onPeriodChange, style }) {
   const { t } = useTranslation('dashboard');
   const [isPickerOpen, setIsPickerOpen] = useState(false);
-  const { width } = useWindowDimensions();
+  const { width, fontScale } = useWindowDimensions();
   const label = usePeriodLabel(currentPeriod)(period);
 
   function handleSelect(newPeriod) {
@@ -32,7 +35,7 @@ export function PeriodSelector({ period, currentPeriod, onKindChange, onPeriodCh
   }
 
   return (
-    <Row isSpread gap={Spacing.xs} style={style}>
+    <Row isSpread isWrapping={fontScale > 1} gap={Spacing.xs} style={style}>
       <Touchable
         accessibilityLabel={t('period.change', { period: label })}
         onPress={() => setIsPickerOpen(true)}
