@@ -1,11 +1,11 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, useWindowDimensions, View } from 'react-native';
 
 import { Colors, Radius, Spacing, Typography } from '../constants/theme';
-import { parseDecimal } from '../domain/parseDecimal';
 import { removeNoise, roundTo } from '../domain/rounding';
 import { useFormat } from '../hooks/useFormat';
+import { useToast } from '../hooks/useToast';
 import { AppText } from './AppText';
 import { inputStyles } from './fields/inputStyles';
 import { IconButton } from './IconButton';
@@ -34,8 +34,10 @@ export function Stepper({
 }) {
   const { t } = useTranslation();
   const format = useFormat();
+  const toast = useToast();
   const { fontScale } = useWindowDimensions();
   const [typedText, setTypedText] = useState(null);
+  const valueBeforeTypingRef = useRef(value);
   const text = typedText ?? format.input(value);
   const isRemoving = Boolean(onRemove) && removeNoise(value - step) < minimum;
 
@@ -44,13 +46,25 @@ export function Stepper({
     onChange(Math.min(Math.max(removeNoise(value + delta), minimum), maximum));
   }
 
+  // The keystrokes of "1,200" have already reported 1.2, so refusing only the last would keep that.
+  function rejectAmbiguousText() {
+    setTypedText(null);
+    onChange(valueBeforeTypingRef.current);
+    toast.error(t('validation.ambiguousComma'));
+  }
+
   function handleChangeText(nextText) {
+    if (typedText === null) valueBeforeTypingRef.current = value;
+    if (format.isAmbiguousInput(nextText)) {
+      rejectAmbiguousText();
+      return;
+    }
     if (PARTIAL_NUMBER_PATTERN.test(nextText)) {
       setTypedText(nextText);
       if (minimum === 0) onChange(0);
       return;
     }
-    const number = parseDecimal(nextText);
+    const number = format.parseInput(nextText);
     if (number === null || number < 0 || number > maximum) return;
     if (roundTo(number, decimals) !== number) return;
     setTypedText(nextText);

@@ -1,4 +1,5 @@
 import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { useState } from 'react';
 
 import { renderWithKit } from '../../test/renderWithKit';
 import { Stepper } from './Stepper';
@@ -38,6 +39,21 @@ test('a typed decimal comma is accepted', async () => {
   await fireEvent.changeText(screen.getByLabelText('Roses'), '2,5');
 
   expect(onChange).toHaveBeenCalledWith(2.5);
+});
+
+test('typing "1,200" in English restores the previous value and says why', async () => {
+  function ControlledStepper() {
+    const [value, setValue] = useState(7);
+    return <Stepper label="Roses" value={value} onChange={setValue} decimals={2} />;
+  }
+  await renderWithKit(<ControlledStepper />);
+
+  for (const text of ['1', '1,', '1,2', '1,20', '1,200']) {
+    await fireEvent.changeText(screen.getByLabelText('Roses'), text);
+  }
+
+  expect(screen.getByLabelText('Roses')).toHaveDisplayValue('7');
+  expect(screen.getByText(/Leave out the comma/)).toBeOnTheScreen();
 });
 
 test.each(['abc', '-1', '51', '2.5'])('typing %p is refused', async (text) => {

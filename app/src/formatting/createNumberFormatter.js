@@ -1,4 +1,5 @@
 import { getMoneyDecimals } from '../constants/currencies';
+import { parseDecimal } from '../domain/parseDecimal';
 import { roundTo } from '../domain/rounding';
 import { createIntlCache } from './createIntlCache';
 
@@ -56,6 +57,11 @@ export function createNumberFormatter(locale, currency) {
     return GROUPING_COMMA_PATTERN.test(text) && formatInput(0.5).includes('.');
   }
 
+  /** Returns the number in typed `text`, or null if it is ambiguous or not a number. */
+  function parseInput(text) {
+    return isAmbiguousInput(text) ? null : parseDecimal(text);
+  }
+
   function formatWholeMoney(amount) {
     return formatValue(amount, { ...currencyStyle, decimals: 0 });
   }
@@ -68,6 +74,7 @@ export function createNumberFormatter(locale, currency) {
   return {
     getCurrencySymbol,
     isAmbiguousInput,
+    parseInput,
     money: (amount) => formatMoney(amount),
     wholeMoney: formatWholeMoney,
     signedMoney: (amount) => formatMoney(amount, { isSigned: true }),

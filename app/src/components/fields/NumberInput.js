@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import { Platform } from 'react-native';
 
-import { parseDecimal } from '../../domain/parseDecimal';
 import { useFormat } from '../../hooks/useFormat';
 import { Input } from './Input';
 
@@ -35,19 +34,15 @@ export function NumberInput({
   const [text, setText] = useState(formattedValue);
   const [previousValue, setPreviousValue] = useState(value);
 
-  function parseText(typedText) {
-    return format.isAmbiguousInput(typedText) ? null : parseDecimal(typedText);
-  }
-
   // A value set from outside replaces the text; the echo of a keystroke ("4," as 4) does not.
   if (!Object.is(value, previousValue)) {
     setPreviousValue(value);
-    if (parseText(text) !== value) setText(formattedValue);
+    if (format.parseInput(text) !== value) setText(formattedValue);
   }
 
   function handleChangeText(nextText) {
     setText(nextText);
-    onChange(parseText(nextText), nextText);
+    onChange(format.parseInput(nextText), nextText);
   }
 
   return (

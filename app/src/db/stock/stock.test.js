@@ -7,7 +7,7 @@ import {
   addSupplier,
   readItem,
 } from '../../../test/shopBuilders';
-import { listDraftCounts, setCountText } from '../../domain/countDraft';
+import { listDraftCounts, setCountEntry } from '../../domain/countDraft';
 import { loadStockHistory } from './loadStockHistory';
 import { saveManualMove } from './saveManualMove';
 import { finishCount, getCountDraft, saveCountDraft, undoCount } from './stockCount';
@@ -72,7 +72,7 @@ describe('a count', () => {
     store.write((db) => finishCount(db, listDraftCounts(draft, [rose])));
 
   beforeEach(async () => {
-    draft = setCountText({}, rose, '45', TEST_TIME + MINUTE_MS);
+    draft = setCountEntry({}, rose, { text: '45', qty: 45, at: TEST_TIME + MINUTE_MS });
     await store.write((db) => saveCountDraft(db, draft));
     store.setDeviceTime(TEST_TIME + 2 * MINUTE_MS);
   });

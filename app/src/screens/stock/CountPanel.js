@@ -3,7 +3,6 @@ import { StyleSheet } from 'react-native';
 
 import { AppText, Button, IconButton, Input, Row } from '../../components';
 import { Spacing } from '../../constants/theme';
-import { parseCountedQty } from '../../domain/countDraft';
 import { useFormat } from '../../hooks/useFormat';
 
 /** The input of the item being counted. Next is a button, since iOS number pads have no return key. */
@@ -21,8 +20,14 @@ export function CountPanel({
   const { t } = useTranslation('stock');
   const format = useFormat();
   const isLast = index === itemCount - 1;
-  const isInvalid = entry && parseCountedQty(entry.text) === null;
   const goToNext = isLast ? onFinish : () => onSelectIndex(index + 1);
+
+  function getError() {
+    if (entry?.countedQty !== null) return undefined;
+    return t(
+      format.isAmbiguousInput(entry.text) ? 'validation.ambiguousComma' : 'validation.number',
+    );
+  }
 
   return (
     <>
@@ -48,7 +53,7 @@ export function CountPanel({
           placeholder={t('count.placeholder')}
           suffix={format.unit(2, item.unit)}
           value={entry?.text ?? ''}
-          error={isInvalid ? t('validation.number') : undefined}
+          error={getError()}
           onChangeText={onChangeText}
           onNext={goToNext}
           keyboardType="decimal-pad"

@@ -4,7 +4,6 @@ import { StyleSheet } from 'react-native';
 import { ItemPicture } from '../../artwork/ItemPicture';
 import { AppText, Badge, ListRow, Row } from '../../components';
 import { Colors, Spacing } from '../../constants/theme';
-import { parseCountedQty } from '../../domain/countDraft';
 import { getCountDifference } from '../../domain/stock';
 import { useFormat } from '../../hooks/useFormat';
 
@@ -15,7 +14,7 @@ export function CountRow({ item, entry, isSelected, onPress }) {
   const expectedQty = entry?.expectedQty ?? item.stockQty;
 
   function renderCount() {
-    const countedQty = parseCountedQty(entry.text);
+    const { countedQty } = entry;
     if (countedQty === null) return <Badge tone="error" label={t('count.invalid')} />;
     const difference = getCountDifference(countedQty, expectedQty);
     return (

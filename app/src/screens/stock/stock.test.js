@@ -102,6 +102,12 @@ describe('the history of an item', () => {
 });
 
 describe('a count', () => {
+  test('refuses "1,200" in English, where the comma is ambiguous', async () => {
+    await renderStock('StockCount', {});
+    await typeCount('Anemone', '1,200');
+    expect(screen.getByText(/Leave out the comma/)).toBeOnTheScreen();
+  });
+
   test('goes down the list in one input, and saves only typed rows', async () => {
     const app = await renderStock('StockCount', {});
     const input = await screen.findByLabelText('Counted: Anemone');

@@ -4,14 +4,16 @@ import { useTranslation } from 'react-i18next';
 import { useDialog } from '../../context/DialogContext';
 import { useStore } from '../../context/StoreContext';
 import { saveCountDraft } from '../../db/stock/stockCount';
-import { setCountText } from '../../domain/countDraft';
+import { setCountEntry } from '../../domain/countDraft';
 import { useErrorMessage } from '../../hooks/useErrorMessage';
+import { useFormat } from '../../hooks/useFormat';
 import { useToast } from '../../hooks/useToast';
 
 /** Holds a CountDraft and stores each change, so that it outlives the screen and the process. */
 export function useCountDraft(initialDraft) {
   const { t } = useTranslation('stock');
   const store = useStore();
+  const format = useFormat();
   const toast = useToast();
   const getErrorMessage = useErrorMessage('stock');
   const { confirm } = useDialog();
@@ -25,7 +27,8 @@ export function useCountDraft(initialDraft) {
   }
 
   function setText(item, text) {
-    replaceDraft(setCountText(draft, item, text, store.clock.createTimestamp()));
+    const entry = { text, qty: format.parseInput(text), at: store.clock.createTimestamp() };
+    replaceDraft(setCountEntry(draft, item, entry));
   }
 
   async function restartCount() {
