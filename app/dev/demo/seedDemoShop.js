@@ -6,6 +6,7 @@ import { getStarterItemId } from '../../src/db/starterCatalogueRepository';
 import { saveSupplier } from '../../src/db/supplierRepository';
 import { DEMO_CONTACT_DETAILS, DEMO_FIXED_COSTS, DEMO_SETTINGS, DEMO_SUPPLIERS } from './demoData';
 import { seedCompositions, seedItems } from './seedCatalogue';
+import { seedEvents } from './seedEvents';
 import { seedHistory } from './seedHistory';
 import { seedSpecialSales } from './seedSpecialSales';
 
@@ -28,6 +29,7 @@ export function seedDemoShop(store, language = 'en') {
     const compositions = await seedCompositions(db, language);
     await seedHistory(db, { compositions, suppliers });
     await seedSpecialSales(db, { product: compositions.winterBlush, language });
+    await seedEvents(db, { compositions, language });
     await saveSentOrder(db, {
       supplierId: suppliers.sundries.id,
       lines: [

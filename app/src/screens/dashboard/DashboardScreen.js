@@ -3,6 +3,7 @@ import { Columns, QueryView, Screen } from '../../components';
 import { Spacing } from '../../constants/theme';
 import { loadPeriodResult } from '../../db/dashboard/loadPeriodResult';
 import { usePeriodQuery } from '../../hooks/usePeriodQuery';
+import { UpcomingEvents } from '../events/UpcomingEvents';
 import { SyncBanner } from '../sync/SyncBanner';
 import { FirstSteps } from './FirstSteps';
 import { GaugeCard } from './GaugeCard';
@@ -32,6 +33,7 @@ export function DashboardScreen() {
                     <NetInPocketCard result={result} />
                     <LowStockCard itemCount={lowStockCount} />
                   </Columns>
+                  <UpcomingEvents />
                   <SeasonalSection items={seasonalItems} promotions={promotions} />
                 </>
               )}

@@ -1,0 +1,21 @@
+import { useTranslation } from 'react-i18next';
+
+import { QueryView } from '../../components';
+import { loadShoppingList } from '../../db/events/eventShoppingList';
+import { useStoreQuery } from '../../hooks/useStoreQuery';
+import { NotFoundScreen } from '../catalogue/NotFoundScreen';
+import { ShoppingList } from './ShoppingList';
+
+export function ShoppingListScreen({ route: { params } }) {
+  const { t } = useTranslation('events');
+  const title = t('shopping.title');
+  const query = useStoreQuery(['shoppingList', params.id], (db) => loadShoppingList(db, params.id));
+
+  return (
+    <QueryView query={query} namespace="events" screenTitle={title}>
+      {(shoppingList) =>
+        shoppingList ? <ShoppingList {...shoppingList} /> : <NotFoundScreen title={title} />
+      }
+    </QueryView>
+  );
+}
