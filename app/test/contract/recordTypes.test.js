@@ -3,33 +3,11 @@ import { RECORD_TYPES } from '../../src/db/recordStore/recordTypes';
 import { saveRecords } from '../../src/db/recordStore/saveRecords';
 import { createTestDevice, openSilentSocket } from '../sync/createTestDevice';
 import { listAllRecords } from '../sync/records';
+import { buildRecordData } from './buildRecordData';
 import { describeBothServers } from './describeBothServers';
-import { getRecordSchemaName, openApi } from './openApi';
+import { openApi } from './openApi';
 
 const { schemas } = openApi.components;
-
-function buildString({ format, pattern, maxLength }) {
-  if (format === 'uuid') return randomUUID();
-  if (format === 'date') return '2027-01-02';
-  return pattern ? 'A'.repeat(maxLength) : `Œillet "d'Inde" 🌼`;
-}
-
-/** Returns a valid value for `schema`, with every nullable field null or with none. */
-function buildValue(schema, shouldUseNulls) {
-  if (schema.$ref) return buildValue(schemas[schema.$ref.split('/').at(-1)], shouldUseNulls);
-  if (schema.nullable && shouldUseNulls) return null;
-  if (schema.enum) return schema.enum[0];
-  const buildField = ([name, fieldSchema]) => [name, buildValue(fieldSchema, shouldUseNulls)];
-  const builders = {
-    object: () => Object.fromEntries(Object.entries(schema.properties).map(buildField)),
-    array: () => [1, 2].map(() => buildValue(schema.items, shouldUseNulls)),
-    string: () => buildString(schema),
-    number: () => 10 / 3,
-    integer: () => schema.maximum,
-    boolean: () => !shouldUseNulls,
-  };
-  return builders[schema.type]();
-}
 
 test('the app stores every record type of the contract', () => {
   expect(Object.keys(RECORD_TYPES).sort()).toEqual([...schemas.RecordType.enum].sort());
@@ -45,8 +23,7 @@ describeBothServers((context) => {
 
   test.each(schemas.RecordType.enum)('every field of a %s reaches another device', async (type) => {
     const [sender, receiver] = [await startDevice(), await startDevice()];
-    const schema = schemas[getRecordSchemaName(type)];
-    const values = [buildValue(schema, false), buildValue(schema, true)];
+    const values = buildRecordData(type);
     const entities = values.map((value) => ({ ...value, id: randomUUID() }));
 
     await sender.store.write((db) => saveRecords(db, type, entities));
