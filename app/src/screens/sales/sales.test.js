@@ -1,5 +1,6 @@
 import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 import { Platform } from 'react-native';
+import { addWedding } from '../../../test/eventBuilders';
 import { renderApp, runAndSettle } from '../../../test/renderApp';
 import { pressControl, typeText, waitForRoute } from '../../../test/screenActions';
 import { addComposition, addItem, addSale, readItem } from '../../../test/shopBuilders';
@@ -240,6 +241,18 @@ describe('the history', () => {
     const row = await screen.findByRole('button', { name: /^2 × Bouquet.*Event/ });
 
     expect(row).not.toHaveProp('accessibilityActions');
+  });
+
+  test("an event's sale opens its event", async () => {
+    const seed = (store) => addWedding(store, { status: 'done' });
+    const { navigation, seeded } = await renderApp({ seed, route });
+
+    await pressControl(/^12 × Table centre/);
+
+    expect(navigation.getCurrentRoute()).toMatchObject({
+      name: 'EventDetail',
+      params: { id: seeded.event.id },
+    });
   });
 });
 
