@@ -54,16 +54,20 @@ export function toDraft(item) {
   });
 }
 
-/** Returns the input of `saveItem`. An empty target level takes the threshold. */
-export function toItemInput({ artwork, ...draft }) {
+/** Returns the item's `threshold` and `targetLevel`. An empty target level takes the threshold. */
+export function toStockLevels(draft) {
   const threshold = draft.threshold ?? 0;
+  return { threshold, targetLevel: draft.targetLevel ?? threshold };
+}
+
+/** Returns the input of `saveItem`. */
+export function toItemInput({ artwork, ...draft }) {
   return {
     ...draft,
     ...artwork,
     name: draft.name.trim(),
     lossPct: draft.lossPct ?? 0,
-    threshold,
-    targetLevel: draft.targetLevel ?? threshold,
+    ...toStockLevels(draft),
     seasonMonths: [...draft.seasonMonths].sort((left, right) => left - right),
   };
 }

@@ -80,13 +80,20 @@ export function buildSupplierGroups(form) {
     }));
 }
 
-/** Returns the `lowCount` of items, and the `coveredCount` of those that sent orders replenish. */
+/**
+ * Returns the `lowCount` of items, the `coveredCount` of those that sent orders replenish, and the
+ * `monitoredCount` of items that have a threshold.
+ */
 export function countLowItems({ items, orderedQuantities }) {
   const lowItems = items.filter(isLowStock);
   const coveredItems = lowItems.filter(
     (item) => suggestPackCount(item, orderedQuantities.get(item.id)) === 0,
   );
-  return { lowCount: lowItems.length, coveredCount: coveredItems.length };
+  return {
+    lowCount: lowItems.length,
+    coveredCount: coveredItems.length,
+    monitoredCount: items.filter((item) => !item.deleted && item.threshold > 0).length,
+  };
 }
 
 /**

@@ -1,7 +1,9 @@
+import { countLowItems } from '../../domain/orderForm';
+import { getOrderedQuantities } from '../../domain/ordering';
 import { getPriceTrend } from '../../domain/priceTrend';
 import { isInSeason, listPromotions, rankSeasonalItems } from '../../domain/seasonal';
-import { isLowStock } from '../../domain/stock';
 import { loadCosting } from '../compositionRepository';
+import { listOrdersByStatus } from '../orderRepository';
 import { getPriceHistories } from '../priceRepository';
 import { getStockLevels } from '../stockRepository';
 import { listFirstSteps } from './firstSteps';
@@ -22,7 +24,10 @@ async function listSeasonalItems(db, items) {
 
 async function countLowStockItems(db, items) {
   const levels = await getStockLevels(db);
-  return items.filter((item) => isLowStock({ ...item, ...levels.get(item.id) })).length;
+  return countLowItems({
+    items: items.map((item) => ({ ...item, ...levels.get(item.id) })),
+    orderedQuantities: getOrderedQuantities(await listOrdersByStatus(db, 'sent')),
+  });
 }
 
 /** Loads the parts of Home that do not depend on the chosen period. */
@@ -31,7 +36,7 @@ export async function loadShopOverview(db) {
   const seasonalItems = await listSeasonalItems(db, costing.items);
   return {
     firstSteps: await listFirstSteps(db),
-    lowStockCount: await countLowStockItems(db, costing.items),
+    stockCounts: await countLowStockItems(db, costing.items),
     seasonalItems,
     promotions: listPromotions(costing.priceAllCompositions(), seasonalItems),
   };

@@ -6,6 +6,7 @@ import {
   addPurchase,
   addSale,
 } from '../../../test/shopBuilders';
+import { saveSentOrder } from '../orderRepository';
 import { deleteRecords, saveRecord } from '../recordStore/saveRecords';
 import { loadShopOverview } from './loadShopOverview';
 
@@ -67,7 +68,19 @@ test('a deleted item is neither low nor in season', async () => {
   const item = await addItem(store, { threshold: 5, seasonMonths: [4] });
   await store.write((db) => deleteRecords(db, 'item', [item.id]));
 
-  expect(await store.read(loadShopOverview)).toMatchObject({ lowStockCount: 0, seasonalItems: [] });
+  expect(await store.read(loadShopOverview)).toMatchObject({
+    stockCounts: { lowCount: 0, monitoredCount: 0 },
+    seasonalItems: [],
+  });
+});
+
+test('a low item is covered by a sent order that reaches its target', async () => {
+  const { id: itemId } = await addItem(store, { threshold: 5, targetLevel: 20 });
+  await store.write((db) => saveSentOrder(db, { lines: [{ itemId, qty: 20 }] }));
+
+  const { stockCounts } = await store.read(loadShopOverview);
+
+  expect(stockCounts).toMatchObject({ lowCount: 1, coveredCount: 1 });
 });
 
 test('the first steps end once all are done', async () => {

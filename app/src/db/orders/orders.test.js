@@ -97,6 +97,7 @@ describe('suggestions', () => {
     expect(countLowItems(await store.read(loadOrderForm))).toEqual({
       lowCount: 1,
       coveredCount: 1,
+      monitoredCount: 1,
     });
   });
 

@@ -26,12 +26,12 @@ export function DashboardScreen() {
           <>
             <GaugeCard result={result} />
             <QueryView query={overviewQuery}>
-              {({ firstSteps, lowStockCount, seasonalItems, promotions }) => (
+              {({ firstSteps, stockCounts, seasonalItems, promotions }) => (
                 <>
                   {firstSteps && <FirstSteps steps={firstSteps} onHide={overviewQuery.refetch} />}
                   <Columns>
                     <NetInPocketCard result={result} />
-                    <LowStockCard itemCount={lowStockCount} />
+                    <LowStockCard {...stockCounts} />
                   </Columns>
                   <UpcomingEvents />
                   <SeasonalSection items={seasonalItems} promotions={promotions} />

@@ -1,17 +1,35 @@
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyPicture } from '../../artwork/EmptyPicture';
 import { EmptyState } from '../../components';
 
-/** `isCovered` means that items are low, but that sent orders replenish them all. */
-export function NothingToOrder({ isCovered, onAdd }) {
+/** The counts are those of `countLowItems`. */
+export function NothingToOrder({ coveredCount, monitoredCount, onAdd }) {
   const { t } = useTranslation('orders');
+  const navigation = useNavigation();
+  const picture = <EmptyPicture name="orders" />;
+  const addAction = { label: t('empty.action'), onPress: onAdd };
+  const isCovered = coveredCount > 0;
+
+  if (monitoredCount === 0 && !isCovered) {
+    const openStock = () => navigation.popTo('Tabs', { screen: 'Stock' });
+    return (
+      <EmptyState
+        picture={picture}
+        title={t('empty.noLevelsTitle')}
+        message={t('empty.noLevelsMessage')}
+        action={{ label: t('empty.openStock'), onPress: openStock }}
+        secondaryAction={addAction}
+      />
+    );
+  }
   return (
     <EmptyState
-      picture={<EmptyPicture name="orders" />}
+      picture={picture}
       title={t(isCovered ? 'empty.coveredTitle' : 'empty.title')}
       message={t(isCovered ? 'empty.coveredMessage' : 'empty.message')}
-      action={{ label: t('empty.action'), variant: 'outline', onPress: onAdd }}
+      action={{ ...addAction, variant: 'outline' }}
     />
   );
 }

@@ -80,9 +80,7 @@ export function OrderForm({ form, actions }) {
   }
 
   const openOrderEntries = openOrders.map((order) => ({ id: order.id, order }));
-  const emptyState = (
-    <NothingToOrder isCovered={lowCounts.coveredCount > 0} onAdd={openItemPicker} />
-  );
+  const emptyState = <NothingToOrder {...lowCounts} onAdd={openItemPicker} />;
   const header = hasLines ? (
     <FormSummary groups={groups} {...lowCounts} />
   ) : (

@@ -34,6 +34,12 @@ describe('Order form', () => {
     expect(getQuantityInput()).toHaveDisplayValue('3');
   });
 
+  test('a shop with no reorder level is led to Stock', async () => {
+    const app = await renderApp({ route: { name: 'OrderForm' }, seed: grantPremium });
+    await pressControl('Open stock');
+    await waitForRoute(app, 'Stock');
+  });
+
   test('an edited quantity survives leaving the screen', async () => {
     const app = await openOrderForm();
     await pressControl('Increase quantity of Rose');

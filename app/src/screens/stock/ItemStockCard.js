@@ -8,6 +8,7 @@ import { useFormat } from '../../hooks/useFormat';
 import { AdjustSheet } from './AdjustSheet';
 import { DiscardSheet } from './DiscardSheet';
 import { getStockTone } from './getStockTone';
+import { LevelsSheet } from './LevelsSheet';
 
 /** @param {{item: object, hasHistoryLink?: boolean}} props `item` comes from `getItem`. */
 export function ItemStockCard({ item, hasHistoryLink = true }) {
@@ -29,6 +30,13 @@ export function ItemStockCard({ item, hasHistoryLink = true }) {
         <Stat size="small" label={t('card.threshold')} value={format.number(item.threshold)} />
         <Stat size="small" label={t('card.target')} value={format.number(item.targetLevel)} />
       </Row>
+      {!item.deleted && item.threshold === 0 && (
+        <TextLink
+          icon="notifications-outline"
+          label={t('reorder.open')}
+          onPress={() => setOpenSheet('levels')}
+        />
+      )}
       {!item.deleted && (
         <Columns>
           <Button
@@ -53,6 +61,7 @@ export function ItemStockCard({ item, hasHistoryLink = true }) {
       )}
       {openSheet === 'discard' && <DiscardSheet item={item} onClose={closeSheet} />}
       {openSheet === 'adjust' && <AdjustSheet item={item} onClose={closeSheet} />}
+      {openSheet === 'levels' && <LevelsSheet item={item} onClose={closeSheet} />}
     </Card>
   );
 }

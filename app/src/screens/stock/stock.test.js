@@ -101,6 +101,17 @@ describe('the history of an item', () => {
   });
 });
 
+test('a reorder level set on the stock card is also the default target', async () => {
+  const { store, seeded } = await renderApp({
+    seed: addItem,
+    route: ({ id }) => ({ name: 'StockHistory', params: { itemId: id } }),
+  });
+  await pressControl('Set a reorder level');
+  await typeText('Reorder below', '20');
+  await pressControl('Save');
+  expect(await readItem(store, seeded)).toMatchObject({ threshold: 20, targetLevel: 20 });
+});
+
 describe('a count', () => {
   test('refuses "1,200" in English, where the comma is ambiguous', async () => {
     await renderStock('StockCount', {});
