@@ -42,6 +42,17 @@ export async function loadCosting(db) {
   });
 }
 
+/** Like `loadCosting`, with only the compositions `ids` and what they contain. */
+export async function loadPartialCosting(db, ids) {
+  const compositions = await listCompositionTrees(db, ids);
+  const itemIds = compositions.flatMap(({ lines }) => lines.map((line) => line.itemId));
+  return createCosting({
+    compositions,
+    items: await listPricedItems(db, itemIds.filter(Boolean)),
+    settings: await getSettings(db),
+  });
+}
+
 /** Returns the compositions that are not deleted, by name, each with its `pricing`. */
 export async function listPricedCompositions(db) {
   const costing = await loadCosting(db);

@@ -7,7 +7,7 @@ import {
   mergeEditedLines,
 } from '../../domain/events';
 import { unlockLine } from '../../domain/quote';
-import { loadCosting } from '../compositionRepository';
+import { loadPartialCosting } from '../compositionRepository';
 import { getEntity } from '../recordStore/readRecords';
 import { deleteRecords, saveRecord } from '../recordStore/saveRecords';
 import { deleteDraftOrders, restoreDraftOrders } from './eventOrders';
@@ -17,12 +17,16 @@ export function getEvent(db, id) {
   return getEntity(db, 'event', id);
 }
 
+export function loadLinesCosting(db, lines) {
+  return loadPartialCosting(db, lines.map((line) => line.compositionId).filter(Boolean));
+}
+
 /** Saves `event` with the price locks of its status, and with its sales if it is done. */
 async function writeEvent(db, event) {
   if (event.lines.length === 0 && !['draft', 'cancelled'].includes(event.status)) {
     throw new AppError('event_empty', `event ${event.id} has no lines for status ${event.status}`);
   }
-  const costing = await loadCosting(db);
+  const costing = await loadLinesCosting(db, event.lines);
   const savedEvent = await saveRecord(db, 'event', applyPriceLocks(costing, event, db.today));
   if (isDoneEvent(savedEvent)) await saveEventSales(db, costing, savedEvent);
   return savedEvent;

@@ -3,11 +3,10 @@ import { indexById } from '../../domain/collections';
 import { isOpenEvent } from '../../domain/events';
 import { assertLinesPriced, buildQuote } from '../../domain/quote';
 import { buildShoppingList } from '../../domain/shoppingList';
-import { loadCosting } from '../compositionRepository';
 import { getStockLevels } from '../stockRepository';
 import { listSuppliers } from '../supplierRepository';
 import { compareWithOrders, replaceDraftOrders } from './eventOrders';
-import { getEvent } from './eventRepository';
+import { getEvent, loadLinesCosting } from './eventRepository';
 
 /**
  * Returns null for an unknown or deleted event. A line whose supplier is deleted has none.
@@ -16,7 +15,7 @@ import { getEvent } from './eventRepository';
 export async function loadShoppingList(db, eventId) {
   const event = await getEvent(db, eventId);
   if (!event || event.deleted) return null;
-  const quote = buildQuote(await loadCosting(db), event);
+  const quote = buildQuote(await loadLinesCosting(db, event.lines), event);
   assertLinesPriced(quote.lines);
 
   const suppliers = await listSuppliers(db);

@@ -1,9 +1,9 @@
 import { isOpenEvent } from '../../domain/events';
-import { buildQuote } from '../../domain/quote';
+import { buildQuote, isLineLocked } from '../../domain/quote';
 import { calculateQuoteTotals } from '../../domain/quoteTotals';
 import { loadCosting } from '../compositionRepository';
 import { selectEntities } from '../recordStore/readRecords';
-import { getEvent } from './eventRepository';
+import { getEvent, loadLinesCosting } from './eventRepository';
 import { attachSalesConflicts } from './eventSales';
 
 /** Includes deleted events, since a merge can leave one with sales. Earliest first. */
@@ -13,8 +13,12 @@ async function listAllEvents(db) {
 
 /** Open events come earliest first, and closed ones latest first. */
 export async function loadEventList(db) {
-  const costing = await loadCosting(db);
   const allEvents = await listAllEvents(db);
+  // The total of a locked line does not depend on the catalogue.
+  const unlockedLines = allEvents.flatMap(({ lines }) =>
+    lines.filter((line) => !isLineLocked(line)),
+  );
+  const costing = await loadLinesCosting(db, unlockedLines);
   const events = allEvents
     .filter((event) => !event.deleted)
     .map((event) => ({ ...event, totalTTC: buildQuote(costing, event).totalTTC }));
@@ -40,5 +44,10 @@ export async function loadUpcomingEvents(db) {
 export async function loadEventDetail(db, id) {
   const storedEvent = await getEvent(db, id);
   const [event = null] = storedEvent ? await attachSalesConflicts(db, [storedEvent]) : [];
-  return { event, costing: await loadCosting(db) };
+  return { event, costing: await loadLinesCosting(db, event?.lines ?? []) };
+}
+
+/** The form can add any composition, so it needs the whole catalogue. */
+export async function loadEventForm(db, id) {
+  return { event: await getEvent(db, id), costing: await loadCosting(db) };
 }

@@ -1,17 +1,8 @@
-import { createCosting } from '../../domain/costing';
-import { listCompositionTrees } from '../compositionRepository';
-import { listPricedItems } from '../itemRepository';
-import { getSettings } from '../settingsRepository';
+import { loadPartialCosting } from '../compositionRepository';
 
 /** Returns the stored compositions among `ids`, in that order, each with its `pricing`. */
 export async function priceCompositions(db, ids) {
-  const compositions = await listCompositionTrees(db, ids);
-  const itemIds = compositions.flatMap(({ lines }) => lines.map((line) => line.itemId));
-  const { compositionsById, priceComposition } = createCosting({
-    compositions,
-    items: await listPricedItems(db, itemIds.filter(Boolean)),
-    settings: await getSettings(db),
-  });
+  const { compositionsById, priceComposition } = await loadPartialCosting(db, ids);
   return ids
     .map((id) => compositionsById.get(id))
     .filter(Boolean)

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { QueryView } from '../../components';
-import { loadEventDetail } from '../../db/events/loadEvents';
+import { loadEventForm } from '../../db/events/loadEvents';
 import { copyEvent, EMPTY_EVENT } from '../../domain/events';
 import { useStoreQuery } from '../../hooks/useStoreQuery';
 import { NotFoundScreen } from '../catalogue/NotFoundScreen';
@@ -12,7 +12,7 @@ export function EventFormScreen({ route: { params = {} } }) {
   const { t } = useTranslation('events');
   const sourceId = params.id ?? params.duplicateOf ?? null;
   const title = t(params.id ? 'form.editTitle' : 'form.newTitle');
-  const query = useStoreQuery(['eventForm', sourceId], (db) => loadEventDetail(db, sourceId));
+  const query = useStoreQuery(['eventForm', sourceId], (db) => loadEventForm(db, sourceId));
 
   function renderForm({ event, costing }) {
     if (!sourceId) return <EventForm title={title} event={EMPTY_EVENT} costing={costing} />;
