@@ -37,7 +37,7 @@ export function EventRow({ event, today, hasStatus = true }) {
   return (
     <ListRow
       title={event.name}
-      subtitle={[describeDate(), event.client].filter(Boolean).join(' · ')}
+      subtitle={[event.client, describeDate()].filter(Boolean).join('\n')}
       subtitleTone={isOverdue ? 'warning' : 'muted'}
       leading={<DateTile date={event.date} tone={isOpen ? 'primary' : 'neutral'} />}
       value={format.money(event.totalTTC)}
