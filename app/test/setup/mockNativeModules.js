@@ -1,5 +1,5 @@
 import '@shopify/flash-list/jestSetup';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 
 jest.mock(
   'react-native-safe-area-context',
@@ -16,6 +16,9 @@ jest.mock('react-native-worklets', () => ({
 jest.mock('../../src/components/waitForSheetDismissal', () => ({
   waitForSheetDismissal: jest.fn(async () => {}),
 }));
+
+// Animated then jumps to its end value. Its frames would otherwise update state outside `act`.
+jest.spyOn(Platform, 'isDisableAnimations', 'get').mockReturnValue(true);
 
 // The dropdown renders its options only after it has measured its own position.
 View.prototype.measureInWindow = (onMeasure) => onMeasure(0, 0, 390, 48);
