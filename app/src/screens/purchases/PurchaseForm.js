@@ -12,6 +12,7 @@ import {
   TextField,
 } from '../../components';
 import { useSettings } from '../../context/SettingsContext';
+import { capitalize } from '../../formatting/capitalize';
 import { useFormat } from '../../hooks/useFormat';
 import { SupplierField } from '../suppliers/SupplierField';
 import { DuplicateInvoiceBanner } from './DuplicateInvoiceBanner';
@@ -91,7 +92,7 @@ export function PurchaseForm({ title, purchase: loadedPurchase, itemsById, today
         <NumberField
           control={control}
           name="taxAmount"
-          label={t('form.taxAmount', { tax: format.taxName })}
+          label={capitalize(t('form.taxAmount', { tax: format.taxName }))}
           hint={t('form.taxHint')}
           placeholder={t('form.optional')}
           limits={fieldLimits.Purchase.taxAmount}

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Card, ValueRow } from '../../components';
 import { Spacing } from '../../constants/theme';
 import { getPurchaseTotalTTC } from '../../domain/purchases';
+import { capitalize } from '../../formatting/capitalize';
 import { useFormat } from '../../hooks/useFormat';
 import { useTotalLabel } from './useTotalLabel';
 
@@ -20,7 +21,7 @@ export function PurchaseTotals({ purchase }) {
       <ValueRow label={totalLabel} value={format.money(purchase.totalHT)} isTotal={!hasTax} />
       {hasTax && (
         <>
-          <ValueRow label={format.taxName} value={format.money(purchase.taxAmount)} />
+          <ValueRow label={capitalize(format.taxName)} value={format.money(purchase.taxAmount)} />
           <ValueRow
             label={t('totalWithTax', { tax: format.taxName })}
             value={format.money(getPurchaseTotalTTC(purchase))}

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import fieldLimits from '../../api/fieldLimits.json';
 import { BottomSheet, Button, Columns, DateField, NumberField, TextField } from '../../components';
+import { capitalize } from '../../formatting/capitalize';
 import { useFormat } from '../../hooks/useFormat';
 import { useConfirmedClose } from '../catalogue/useConfirmedClose';
 import { SupplierField } from '../suppliers/SupplierField';
@@ -77,7 +78,7 @@ export function InvoiceDetailsSheet({ review, today, onSave, onClose }) {
         <NumberField
           {...optionalProps}
           name="taxAmount"
-          label={t('details.taxAmount', { tax })}
+          label={capitalize(t('details.taxAmount', { tax }))}
           limits={fieldLimits.Purchase.taxAmount}
           isSigned={false}
           isMoney

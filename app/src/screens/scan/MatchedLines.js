@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button, Columns, ListRow, RowCard, SectionHeader } from '../../components';
+import { capitalize } from '../../formatting/capitalize';
 import { useFormat } from '../../hooks/useFormat';
 import { removeSpreadTax } from '../../importers/invoice/review/totals';
 import { AddLinesSheet } from '../purchases/AddLinesSheet';
@@ -47,7 +48,7 @@ export function MatchedLines({ entries, review, totals, editor, onChange }) {
         ))}
         {isTaxSpread && (
           <ListRow
-            title={format.taxName}
+            title={capitalize(format.taxName)}
             subtitle={t('review.taxSpread')}
             value={format.money(totals.taxAmount)}
           />
