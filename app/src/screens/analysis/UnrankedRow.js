@@ -1,11 +1,11 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { ListRow } from '../../components';
 import { useFormat } from '../../hooks/useFormat';
+import { useOpenUnlinkedSales } from '../dashboard/useOpenUnlinkedSales';
 
 export function UnrankedRow({ group: { kind, salesHT, margin } }) {
   const { t } = useTranslation('analysis');
-  const navigation = useNavigation();
+  const openUnlinkedSales = useOpenUnlinkedSales();
   const format = useFormat();
   const isUnlinked = kind === 'unlinked';
 
@@ -17,7 +17,7 @@ export function UnrankedRow({ group: { kind, salesHT, margin } }) {
       subtitle={t(`unranked.${kind}.description`, { sales: format.money(salesHT) })}
       value={format.money(margin)}
       hasChevron={isUnlinked}
-      onPress={isUnlinked ? () => navigation.navigate('TillLinking') : undefined}
+      onPress={isUnlinked ? openUnlinkedSales : undefined}
     />
   );
 }

@@ -1,11 +1,11 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Banner, Card, Stat } from '../../components';
 import { useFormat } from '../../hooks/useFormat';
+import { useOpenUnlinkedSales } from '../dashboard/useOpenUnlinkedSales';
 
 export function WasteSummary({ waste: { totalCost, shareOfSalesPct, isReliable } }) {
   const { t } = useTranslation('analysis');
-  const navigation = useNavigation();
+  const openUnlinkedSales = useOpenUnlinkedSales();
   const format = useFormat();
   const share = format.percent(shareOfSalesPct, 1);
 
@@ -25,7 +25,7 @@ export function WasteSummary({ waste: { totalCost, shareOfSalesPct, isReliable }
           message={t('waste.unlinkedSales')}
           action={{
             label: t('dashboard:unlinked.action'),
-            onPress: () => navigation.navigate('TillLinking'),
+            onPress: openUnlinkedSales,
           }}
         />
       )}

@@ -1,15 +1,15 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { TextLink } from '../../components';
 import { Spacing } from '../../constants/theme';
 import { roundUp } from '../../domain/rounding';
 import { useFormat } from '../../hooks/useFormat';
+import { useOpenUnlinkedSales } from './useOpenUnlinkedSales';
 
 /** Names the share of sales whose cost is estimated, rounded up so that it never reads 0 %. */
 export function UnlinkedSalesLink({ sharePct, tone }) {
   const { t } = useTranslation('dashboard');
-  const navigation = useNavigation();
+  const openUnlinkedSales = useOpenUnlinkedSales();
   const format = useFormat();
   if (sharePct === 0) return null;
 
@@ -19,7 +19,7 @@ export function UnlinkedSalesLink({ sharePct, tone }) {
       variant="captionStrong"
       trailingIcon="arrow-forward"
       label={t('unlinked.message', { share: format.percent(roundUp(sharePct)) })}
-      onPress={() => navigation.navigate('TillLinking')}
+      onPress={openUnlinkedSales}
       style={styles.link}
     />
   );

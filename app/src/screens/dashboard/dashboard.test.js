@@ -2,6 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { TEST_TIME } from '../../../test/createTestStore';
 import { grantPremium } from '../../../test/grantPremium';
 import { renderApp, runAndSettle } from '../../../test/renderApp';
+import { waitForRoute } from '../../../test/screenActions';
 import { addComposition, addFixedCost, addItem, addSale } from '../../../test/shopBuilders';
 
 /** Sells 1,500 HT with a material cost of 500, against 3,000 of monthly fixed costs. */
@@ -131,6 +132,19 @@ test('Home shows low stock and the composition to promote', async () => {
 
   expect(await screen.findByText('1 item')).toBeOnTheScreen();
   expect(screen.getByText('Uses Rose · earns €20.00')).toBeOnTheScreen();
+});
+
+test.each([
+  ['manual', 'SalesHistory'],
+  ['import', 'TillLinking'],
+])('the estimated share of a %s sale opens %s', async (source, routeName) => {
+  const app = await renderPremiumShop({ compositionId: null, rawName: 'Orchid', source });
+  await screen.findByText(/link them/);
+  await runAndSettle(() => {});
+
+  await pressText(/link them/);
+
+  await waitForRoute(app, routeName);
 });
 
 test('the first steps can be hidden', async () => {
