@@ -20,6 +20,7 @@ export { LoadingState } from './LoadingState';
 export { MarginBadge } from './MarginBadge';
 export { MenuButton } from './MenuButton';
 export { NoResults } from './NoResults';
+export { NotFoundScreen } from './NotFoundScreen';
 export { OptionCard } from './OptionCard';
 export { PickerSheet } from './PickerSheet';
 export { ProgressBar } from './ProgressBar';

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import fieldLimits from '../../api/fieldLimits.json';
 import { AppText, Button, Screen, TextField } from '../../components';
 import { saveContactDetails } from '../../db/settingsRepository';
-import { useSaveChanges } from '../settings/useSaveChanges';
+import { useSaveChanges } from '../../hooks/useSaveChanges';
 
 const LIMITS = fieldLimits.ContactDetails;
 

@@ -1,10 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
-import { QueryView } from '../../components';
+import { NotFoundScreen, QueryView } from '../../components';
 import { loadItemDetail } from '../../db/catalogue/loadItemDetail';
 import { useStoreQuery } from '../../hooks/useStoreQuery';
 import { ItemDetail } from './ItemDetail';
-import { NotFoundScreen } from './NotFoundScreen';
 
 export function ItemDetailScreen({ route }) {
   const { t } = useTranslation('catalogue');

@@ -1,10 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
-import { QueryView } from '../../components';
+import { NotFoundScreen, QueryView } from '../../components';
 import { getItem } from '../../db/itemRepository';
 import { useStoreQuery } from '../../hooks/useStoreQuery';
 import { ItemForm } from './ItemForm';
-import { NotFoundScreen } from './NotFoundScreen';
 
 /** Route params: the `id` of the item to edit, or the `initialValues` of a new one. */
 export function ItemFormScreen({ route }) {

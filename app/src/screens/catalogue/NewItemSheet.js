@@ -3,13 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { BottomSheet } from '../../components';
 import { getItem, saveItem } from '../../db/itemRepository';
 import { toItemInput } from '../../domain/itemDraft';
+import { useConfirmedClose } from '../../hooks/useConfirmedClose';
 import { useErrorMessage } from '../../hooks/useErrorMessage';
 import { useStoreMutation } from '../../hooks/useStoreMutation';
 import { useToast } from '../../hooks/useToast';
 import { ItemFormFooter } from './ItemFormFooter';
 import { ItemIdentityFields } from './ItemIdentityFields';
 import { ItemPriceFields } from './ItemPriceFields';
-import { useConfirmedClose } from './useConfirmedClose';
 import { getDraftArtwork, useItemForm } from './useItemForm';
 
 async function createItem(db, draft) {

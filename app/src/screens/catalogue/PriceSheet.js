@@ -5,12 +5,12 @@ import { saveItem } from '../../db/itemRepository';
 import { getItemChanges, toDraft } from '../../domain/itemDraft';
 import { getUsualPackPrice } from '../../domain/prices';
 import { roundMoney } from '../../domain/rounding';
+import { useConfirmedClose } from '../../hooks/useConfirmedClose';
 import { useErrorMessage } from '../../hooks/useErrorMessage';
 import { useStoreMutation } from '../../hooks/useStoreMutation';
 import { useToast } from '../../hooks/useToast';
 import { ItemFormFooter } from './ItemFormFooter';
 import { ItemPriceFields } from './ItemPriceFields';
-import { useConfirmedClose } from './useConfirmedClose';
 import { useItemForm } from './useItemForm';
 
 /** Sets an item's first real price. It is prefilled with the estimate, which confirming makes real. */

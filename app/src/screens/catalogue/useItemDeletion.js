@@ -1,5 +1,5 @@
 import { deleteItem } from '../../db/catalogue/itemUsage';
-import { useUndoableDelete } from './useUndoableDelete';
+import { useUndoableDelete } from '../../hooks/useUndoableDelete';
 
 export function useItemDeletion() {
   return useUndoableDelete({ type: 'item', namespace: 'catalogue', writeDeletion: deleteItem });

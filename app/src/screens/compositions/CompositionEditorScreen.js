@@ -1,9 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
-import { QueryView } from '../../components';
+import { NotFoundScreen, QueryView } from '../../components';
 import { loadCosting } from '../../db/compositionRepository';
 import { useStoreQuery } from '../../hooks/useStoreQuery';
-import { NotFoundScreen } from '../catalogue/NotFoundScreen';
 import { CompositionEditor } from './CompositionEditor';
 
 function buildEmptyComposition({ kind = 'product', itemId }) {

@@ -8,11 +8,11 @@ import { AppText, BottomSheet, Button, NumberField, Row } from '../../components
 import { useSettings } from '../../context/SettingsContext';
 import { saveItemPrices } from '../../db/compositions/saveItemPrices';
 import { getUsualPackPrice } from '../../domain/prices';
+import { useConfirmedClose } from '../../hooks/useConfirmedClose';
 import { useErrorMessage } from '../../hooks/useErrorMessage';
 import { useFormat } from '../../hooks/useFormat';
 import { useStoreMutation } from '../../hooks/useStoreMutation';
 import { useToast } from '../../hooks/useToast';
-import { useConfirmedClose } from '../catalogue/useConfirmedClose';
 
 /** Sets the pack price of `items`. An item whose field is left empty keeps its estimate. */
 export function ItemPricesSheet({ items, onClose }) {

@@ -1,9 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
-import { QueryView } from '../../components';
+import { NotFoundScreen, QueryView } from '../../components';
 import { loadEventDetail } from '../../db/events/loadEvents';
 import { useStoreQuery } from '../../hooks/useStoreQuery';
-import { NotFoundScreen } from '../catalogue/NotFoundScreen';
 import { EventDetail } from './EventDetail';
 
 export function EventDetailScreen({ route: { params } }) {

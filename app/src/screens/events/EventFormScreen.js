@@ -1,10 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
-import { QueryView } from '../../components';
+import { NotFoundScreen, QueryView } from '../../components';
 import { loadEventForm } from '../../db/events/loadEvents';
 import { copyEvent, EMPTY_EVENT } from '../../domain/events';
 import { useStoreQuery } from '../../hooks/useStoreQuery';
-import { NotFoundScreen } from '../catalogue/NotFoundScreen';
 import { EventForm } from './EventForm';
 
 /** Route params, both optional: `id` edits an event, and `duplicateOf` copies one. */

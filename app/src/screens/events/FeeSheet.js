@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import fieldLimits from '../../api/fieldLimits.json';
 import { BottomSheet, ChipRow, NumberField, TextField } from '../../components';
+import { useConfirmedClose } from '../../hooks/useConfirmedClose';
 import { useFormat } from '../../hooks/useFormat';
-import { useConfirmedClose } from '../catalogue/useConfirmedClose';
 import { VatRateField } from '../compositions/VatRateField';
 import { EditorActions } from '../purchases/EditorActions';
 

@@ -1,9 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
-import { QueryView } from '../../components';
+import { NotFoundScreen, QueryView } from '../../components';
 import { loadShoppingList } from '../../db/events/eventShoppingList';
 import { useStoreQuery } from '../../hooks/useStoreQuery';
-import { NotFoundScreen } from '../catalogue/NotFoundScreen';
 import { ShoppingList } from './ShoppingList';
 
 export function ShoppingListScreen({ route: { params } }) {

@@ -6,7 +6,7 @@ import { useSettings } from '../../context/SettingsContext';
 import { saveSettings } from '../../db/settingsRepository';
 import { ACCOUNT_KEYS, getAccountCodes } from '../../domain/journal';
 import { useFormat } from '../../hooks/useFormat';
-import { useSaveChanges } from '../settings/useSaveChanges';
+import { useSaveChanges } from '../../hooks/useSaveChanges';
 
 export function AccountCodesScreen() {
   const { t } = useTranslation('exports');

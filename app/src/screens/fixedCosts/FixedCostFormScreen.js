@@ -1,9 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
-import { QueryView } from '../../components';
+import { NotFoundScreen, QueryView } from '../../components';
 import { getFixedCost } from '../../db/fixedCostRepository';
 import { useStoreQuery } from '../../hooks/useStoreQuery';
-import { NotFoundScreen } from '../catalogue/NotFoundScreen';
 import { FixedCostForm } from './FixedCostForm';
 
 const NEW_FIXED_COST = { label: '', amount: null, frequency: 'month' };

@@ -1,5 +1,5 @@
 import { deleteRecords } from '../../db/recordStore/saveRecords';
-import { useUndoableDelete } from '../catalogue/useUndoableDelete';
+import { useUndoableDelete } from '../../hooks/useUndoableDelete';
 
 export function useFixedCostDeletion() {
   const { deleteRecord, restoreRecord } = useUndoableDelete({

@@ -1,9 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
-import { QueryView } from '../../components';
+import { NotFoundScreen, QueryView } from '../../components';
 import { loadPurchaseDetail } from '../../db/purchases/loadPurchaseDetail';
 import { useStoreQuery } from '../../hooks/useStoreQuery';
-import { NotFoundScreen } from '../catalogue/NotFoundScreen';
 import { PurchaseDetail } from './PurchaseDetail';
 
 export function PurchaseDetailScreen({ route }) {

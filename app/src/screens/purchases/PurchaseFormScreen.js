@@ -1,9 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
-import { QueryView } from '../../components';
+import { NotFoundScreen, QueryView } from '../../components';
 import { loadPurchaseForm } from '../../db/purchases/loadPurchaseForm';
 import { useStoreQuery } from '../../hooks/useStoreQuery';
-import { NotFoundScreen } from '../catalogue/NotFoundScreen';
 import { PurchaseForm } from './PurchaseForm';
 
 /** The route's params are those of `loadPurchaseForm`. */

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import fieldLimits from '../../api/fieldLimits.json';
 import { BottomSheet, NumberField, TextField } from '../../components';
-import { useConfirmedClose } from '../catalogue/useConfirmedClose';
+import { useConfirmedClose } from '../../hooks/useConfirmedClose';
 import { EditorActions } from './EditorActions';
 
 /** Edits `surcharge` (`{label, amount}`), or a new one without it. Mount it to show it. */

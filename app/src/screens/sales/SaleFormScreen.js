@@ -1,9 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
-import { QueryView } from '../../components';
+import { NotFoundScreen, QueryView } from '../../components';
 import { loadSaleForm } from '../../db/sales/loadSaleForm';
 import { useStoreQuery } from '../../hooks/useStoreQuery';
-import { NotFoundScreen } from '../catalogue/NotFoundScreen';
 import { SaleForm } from './SaleForm';
 
 /** Takes the `id` of the sale to edit, or the `compositionId` that a new sale starts with. */

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import fieldLimits from '../../api/fieldLimits.json';
 import { BottomSheet, Button, Columns, DateField, NumberField, TextField } from '../../components';
 import { capitalize } from '../../formatting/capitalize';
+import { useConfirmedClose } from '../../hooks/useConfirmedClose';
 import { useFormat } from '../../hooks/useFormat';
-import { useConfirmedClose } from '../catalogue/useConfirmedClose';
 import { SupplierField } from '../suppliers/SupplierField';
 
 function pickDetails({

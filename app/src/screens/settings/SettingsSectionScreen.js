@@ -7,9 +7,9 @@ import { useSettings } from '../../context/SettingsContext';
 import { saveSettings } from '../../db/settingsRepository';
 import { getSettingsChanges, toSettingsDraft } from '../../domain/settingsDraft';
 import { useFormat } from '../../hooks/useFormat';
+import { useSaveChanges } from '../../hooks/useSaveChanges';
 import { SettingsFormProvider } from '../setup/fields/SettingsFormProvider';
 import { SETTINGS_SECTIONS } from './settingsSections';
-import { useSaveChanges } from './useSaveChanges';
 
 /** `route.params.name` is a key of SETTINGS_SECTIONS. */
 export function SettingsSectionScreen({ route }) {

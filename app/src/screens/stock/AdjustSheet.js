@@ -13,8 +13,8 @@ import {
   TextField,
 } from '../../components';
 import { ADJUSTMENT_CAUSES, getAdjustedQty } from '../../domain/stock';
+import { useConfirmedClose } from '../../hooks/useConfirmedClose';
 import { useFormat } from '../../hooks/useFormat';
-import { useConfirmedClose } from '../catalogue/useConfirmedClose';
 import { ItemSummary } from './ItemSummary';
 import { useManualMove } from './useManualMove';
 

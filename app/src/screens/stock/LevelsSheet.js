@@ -4,10 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { AppText, BottomSheet, Button } from '../../components';
 import { saveItem } from '../../db/itemRepository';
 import { toStockLevels } from '../../domain/itemDraft';
+import { useConfirmedClose } from '../../hooks/useConfirmedClose';
 import { useFormat } from '../../hooks/useFormat';
 import { useUndoableWrite } from '../../hooks/useUndoableWrite';
 import { ItemLevelFields } from '../catalogue/ItemLevelFields';
-import { useConfirmedClose } from '../catalogue/useConfirmedClose';
 import { ItemSummary } from './ItemSummary';
 
 /** Edits an item's threshold and target level. Mount it to show it. */

@@ -1,10 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
 import { EmptyPicture } from '../../artwork/EmptyPicture';
-import { CardList, EmptyState, QueryView, Screen } from '../../components';
+import { CardList, EmptyState, NotFoundScreen, QueryView, Screen } from '../../components';
 import { loadStockHistory } from '../../db/stock/loadStockHistory';
 import { usePagedStoreQuery } from '../../hooks/usePagedStoreQuery';
-import { NotFoundScreen } from '../catalogue/NotFoundScreen';
 import { ItemStockCard } from './ItemStockCard';
 import { MoveRow } from './MoveRow';
 

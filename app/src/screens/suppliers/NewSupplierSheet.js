@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { BottomSheet, Button } from '../../components';
-import { useConfirmedClose } from '../catalogue/useConfirmedClose';
+import { useConfirmedClose } from '../../hooks/useConfirmedClose';
 import { SupplierFields } from './SupplierFields';
 import { useSupplierForm } from './useSupplierForm';
 

@@ -1,9 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
-import { QueryView } from '../../components';
+import { NotFoundScreen, QueryView } from '../../components';
 import { loadSupplierDetail } from '../../db/catalogue/supplierItems';
 import { useStoreQuery } from '../../hooks/useStoreQuery';
-import { NotFoundScreen } from '../catalogue/NotFoundScreen';
 import { SupplierForm } from './SupplierForm';
 
 export function SupplierFormScreen({ route }) {

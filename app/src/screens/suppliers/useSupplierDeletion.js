@@ -1,5 +1,5 @@
 import { deleteSupplier } from '../../db/catalogue/supplierItems';
-import { useUndoableDelete } from '../catalogue/useUndoableDelete';
+import { useUndoableDelete } from '../../hooks/useUndoableDelete';
 
 export function useSupplierDeletion() {
   return useUndoableDelete({

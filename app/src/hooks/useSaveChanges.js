@@ -1,7 +1,7 @@
-import { useErrorMessage } from '../../hooks/useErrorMessage';
-import { useStoreMutation } from '../../hooks/useStoreMutation';
-import { useToast } from '../../hooks/useToast';
-import { useUnsavedChangesGuard } from '../../hooks/useUnsavedChangesGuard';
+import { useErrorMessage } from './useErrorMessage';
+import { useStoreMutation } from './useStoreMutation';
+import { useToast } from './useToast';
+import { useUnsavedChangesGuard } from './useUnsavedChangesGuard';
 
 /**
  * Guards an edit form, and returns `saveChanges(changes)`, which calls `write(db, changes)` and

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
-import { restoreRecords } from '../../db/recordStore/saveRecords';
-import { useErrorMessage } from '../../hooks/useErrorMessage';
-import { useStoreMutation } from '../../hooks/useStoreMutation';
-import { useToast } from '../../hooks/useToast';
-import { useUndoableWrite } from '../../hooks/useUndoableWrite';
+import { restoreRecords } from '../db/recordStore/saveRecords';
+import { useErrorMessage } from './useErrorMessage';
+import { useStoreMutation } from './useStoreMutation';
+import { useToast } from './useToast';
+import { useUndoableWrite } from './useUndoableWrite';
 
 /**
  * Returns `deleteRecord(record)`, which offers Undo and resolves to whether it succeeded, and

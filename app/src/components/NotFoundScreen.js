@@ -1,8 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { EmptyPicture } from '../../artwork/EmptyPicture';
-import { EmptyState, Screen } from '../../components';
+import { EmptyPicture } from '../artwork/EmptyPicture';
+import { EmptyState } from './EmptyState';
+import { Screen } from './Screen';
 
 export function NotFoundScreen({ title }) {
   const { t } = useTranslation();
