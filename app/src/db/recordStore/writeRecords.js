@@ -1,6 +1,6 @@
 import { groupBy } from '../../domain/collections';
 import { RECORD_TYPES } from './recordTypes';
-import { JSON_LIST, replaceRows } from './sql';
+import { insertRows, JSON_LIST, replaceRows } from './sql';
 
 async function replaceChildRows(db, { field, table }, records) {
   await db.run(`DELETE FROM ${table.name} WHERE ref_id IN ${JSON_LIST}`, [
@@ -9,7 +9,7 @@ async function replaceChildRows(db, { field, table }, records) {
   const rows = records.flatMap(({ id, deleted, data }) =>
     data[field].map((child, index) => [id, index, Number(deleted), ...table.encodeRow(child)]),
   );
-  await replaceRows(db, table.name, ['ref_id', 'line_index', 'deleted', ...table.columns], rows);
+  await insertRows(db, table.name, ['ref_id', 'line_index', 'deleted', ...table.columns], rows);
 }
 
 /**
