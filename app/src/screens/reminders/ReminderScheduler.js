@@ -13,7 +13,7 @@ import { useReminderPrefs } from './useReminderPrefs';
 // Popping to the tabs lets an edited form ask before it closes.
 const ROUTES_BY_REMINDER = {
   lowStock: ['Tabs', { screen: 'Stock', params: { filter: 'low' } }, { pop: true }],
-  mondayImport: ['TillImport'],
+  mondayImport: ['TillImport', { shouldPickFile: true }],
 };
 
 /** Keeps the phone's reminders in step with the stock, and opens the screen of a tapped one. */

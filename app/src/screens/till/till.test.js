@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { renderApp } from '../../../test/renderApp';
+import { renderApp, runAndSettle } from '../../../test/renderApp';
 import { pressControl } from '../../../test/screenActions';
 import { addSale } from '../../../test/shopBuilders';
 import {
@@ -15,8 +15,12 @@ const WEEK_LINES = [HEADER, '2027-04-08;BQT ROSES;1;36,00', '2027-04-08;BQT ROSE
 
 const openImport = (seed) => renderApp({ seed, route: { name: 'TillImport' } });
 
-async function pickFile({ services }, lines) {
+function setPickedFile({ services }, lines) {
   services.files.setPickedDocument({ name: 'week.csv', bytes: Buffer.from(lines.join('\n')) });
+}
+
+async function pickFile(app, lines) {
+  setPickedFile(app, lines);
   await pressControl('Choose the file');
 }
 
@@ -44,6 +48,16 @@ describe('importing', () => {
 
     expect(screen.getByText('0 sales added')).toBeVisible();
     expect(screen.getByText('2 duplicates')).toBeVisible();
+    expect(await readSales(app.store)).toHaveLength(2);
+  });
+
+  test('the Monday reminder opens the file picker without another tap', async () => {
+    const app = await renderApp();
+    setPickedFile(app, WEEK_LINES);
+
+    await runAndSettle(() => app.services.notifications.openReminder('mondayImport'));
+    await confirmImport('Import 2 sales');
+
     expect(await readSales(app.store)).toHaveLength(2);
   });
 
