@@ -56,14 +56,36 @@ function getMoneyKind(column, country) {
   return hasTag(column, ...AMOUNT_TAGS, ...BASIS_TAGS) ? 'amount' : null;
 }
 
+// Blanks, 0 or 1 would make "Paid" a flag or a record of what is still owed.
+function holdsPaidAmounts(column) {
+  return (
+    hasTag(column, 'payment') &&
+    column.tags.size === 1 &&
+    column.unknownWordCount === 0 &&
+    column.valueType === 'number' &&
+    column.fillRatio === 1 &&
+    !column.cells.some((cell) => [0, 1].includes(parseNumber(cell, '.')))
+  );
+}
+
 /**
  * @param {import('./profileColumns').Column[]} columns
  * @returns The columns about money, each with its `kind`: 'amount', 'tax', 'rate', 'rateOrTax',
  *   'discount', 'discountPercent', 'shipping' or 'itemCost'.
  */
 export function classifyMoneyColumns(columns, country) {
-  return columns
-    .map((column) => ({ ...column, kind: getMoneyKind(column, country) }))
+  const classifiedColumns = columns.map((column) => ({
+    ...column,
+    kind: getMoneyKind(column, country),
+  }));
+  // "Paid" is the line's total only where no other column can be: tills use it for the tender.
+  const hasTotal = filterByKind(classifiedColumns, 'amount').some(
+    (column) => !hasTag(column, 'price') || hasTag(column, 'total'),
+  );
+  return classifiedColumns
+    .map((column) =>
+      !hasTotal && holdsPaidAmounts(column) ? { ...column, kind: 'amount' } : column,
+    )
     .filter(({ kind }) => kind !== null);
 }
 

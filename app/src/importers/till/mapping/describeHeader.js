@@ -8,7 +8,7 @@ const TAX = joinWords(TAX_WORDS);
 const DISCOUNT = joinWords(DISCOUNT_WORDS);
 const WITH = joinWords('with inc incl* inkl* after avec apres mit nach met na con despues dopo');
 const WITHOUT = joinWords(
-  'without ex excl* exkl* escl* before pre hors sans avant ohne vor zzgl zonder voor sin antes senza prima',
+  'without ex excl* exkl* escl* before pre hors sans avant ohne vor zzgl zonder voor sin sem antes senza prima',
 );
 
 // A phrase is removed once found: "Total incl. VAT" is an amount, not a tax.

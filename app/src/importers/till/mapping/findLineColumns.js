@@ -3,6 +3,7 @@ import { parseDateTime, parseTime, removeTime } from '../values/parseDateTime';
 import { computeShare, findBestColumn, hasTag, weighTags } from './profileColumns';
 
 const MONEY_TAGS = ['total', 'subtotal', 'sales', 'price', 'tax', 'discount', 'rate', 'cost'];
+const MIN_ORDER_NAME_SHARE = 2 / 3;
 const OTHER_EVENT_TAGS = ['shipping', 'cancellation', 'refund'];
 
 function isCode(cell) {
@@ -10,8 +11,9 @@ function isCode(cell) {
 }
 
 // Shopify's order number is the column "Name", with values such as #1001 or FL1001.
-function isOrderName(cell) {
-  return /^\S*\d{4}\S*$/.test(cell);
+// A totals row or a footer may put other text in it.
+function holdsOrderNames({ cells }) {
+  return computeShare(cells, (cell) => /^\S*\d{4}\S*$/.test(cell)) >= MIN_ORDER_NAME_SHARE;
 }
 
 function findDateColumn(columns) {
@@ -50,7 +52,7 @@ function findNameColumn(columns) {
     return (
       hasTag(column, 'label', 'details') &&
       column.valueType !== 'number' &&
-      !column.cells.every(isOrderName) &&
+      !holdsOrderNames(column) &&
       column.unknownWordCount === 0 &&
       (!hasTag(column, 'order') || hasTag(column, 'line'))
     );
@@ -90,8 +92,7 @@ function findOrderIdColumn(columns) {
       return false;
     }
     return (
-      hasTag(column, 'order', 'transaction') ||
-      (hasTag(column, 'label') && column.cells.every(isOrderName))
+      hasTag(column, 'order', 'transaction') || (hasTag(column, 'label') && holdsOrderNames(column))
     );
   });
   return findBestColumn(

@@ -35,7 +35,10 @@ export function createRejection(row, reason, columnIndex) {
   return { row, reason, value: String(getCell(row, columnIndex)) };
 }
 
-/** @returns {(entry: object, firstRowOfOrder: import('..').Row) => Line | Rejection} */
+/**
+ * @returns {(entry: object, defaultDateRow: import('..').Row) => Line | Rejection} A row with a
+ *   blank date takes that of `defaultDateRow`.
+ */
 export function createLineReader(table, mapping) {
   const { columns, dateOrder, decimalMark, isTaxAdded } = mapping;
   const readQuantity = createQuantityReader(table, mapping);
@@ -44,12 +47,12 @@ export function createLineReader(table, mapping) {
   const taxIndexes = listRoleColumns(mapping, 'tax');
   const columnCount = table.header.length;
 
-  return function readLine({ row, status }, firstRowOfOrder) {
+  return function readLine({ row, status }, defaultDateRow) {
     // An unquoted delimiter shifts the cells after it into the wrong columns.
     if (row.sheetName === undefined && row.cells.slice(columnCount).some(Boolean)) {
       return createRejection(row, 'too_many_cells', columnCount);
     }
-    const dateRow = getCell(row, columns.date) === '' ? firstRowOfOrder : row;
+    const dateRow = getCell(row, columns.date) === '' ? defaultDateRow : row;
     const dateTime = parseDateTime(getCell(dateRow, columns.date));
     if (!dateTime) return createRejection(row, 'invalid_date', columns.date);
 

@@ -6,6 +6,7 @@ import { getCell } from '../values/getCell';
 import { classifyRows } from './classifyRows';
 import { createLineReader, createRejection } from './createLineReader';
 import { deriveVatRates } from './deriveVatRates';
+import { findDayRows } from './findDayRows';
 import { priceOrder } from './priceOrder';
 
 /**
@@ -67,8 +68,10 @@ function readOutcomes(table, mapping) {
     skippedEntries.map(({ row, reason }) => [row, { skipReason: reason }]),
   );
   const readLine = createLineReader(table, mapping);
+  const firstRows = orders.map(({ rows }) => rows[0]);
+  const dayRowByRow = findDayRows(firstRows, columns);
   for (const { rows, entries } of orders) {
-    const results = entries.map((entry) => readLine(entry, rows[0]));
+    const results = entries.map((entry) => readLine(entry, dayRowByRow.get(rows[0]) ?? rows[0]));
     const lines = [];
     let hasRejectedLine = false;
     for (const result of results) {

@@ -118,3 +118,9 @@ test('rejects a blank total on the second line of a receipt', async () => {
 
   expect(rejectedRows).toMatchObject([{ line: 3, reason: 'invalid_amount' }]);
 });
+
+test('rejects blank dates in a file that otherwise dates every row', async () => {
+  const { rejectedRows } = await importLines(HEADER, SALE, ';Lys;1;6,00', ';Iris;1;4,00', SALE);
+
+  expect(rejectedRows).toMatchObject([{ reason: 'invalid_date' }, { reason: 'invalid_date' }]);
+});
