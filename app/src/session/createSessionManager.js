@@ -58,6 +58,7 @@ export function createSessionManager(services) {
     const expiredEmail = state.account.email;
     await closeShop();
     await tokenStore.removeSession();
+    await services.notifications.replaceReminders([]);
     setState('signedOut', { expiredEmail });
   }
 

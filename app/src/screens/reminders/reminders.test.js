@@ -3,6 +3,7 @@ import { createFakeNotifications } from '../../../dev/fakeNotifications';
 import { renderApp, runAndSettle } from '../../../test/renderApp';
 import { pressControl, waitForRoute } from '../../../test/screenActions';
 import { addItem } from '../../../test/shopBuilders';
+import { TEST_CREDENTIALS } from '../../../test/testAccount';
 import { saveCounts } from '../../db/stockRepository';
 
 function openReminders(options) {
@@ -41,6 +42,13 @@ test('the morning reminder is cancelled once nothing is low', async () => {
 test('signing out cancels the reminders', async () => {
   const app = await enableLowStockReminder();
   await runAndSettle(() => app.sessionManager.signOut());
+  await expectReminders(app, []);
+});
+
+test('a session that the server ends cancels the reminders', async () => {
+  const app = await enableLowStockReminder();
+  app.server.revokeSessions(TEST_CREDENTIALS.email);
+  await runAndSettle(app.services.lifecycle.emitForeground);
   await expectReminders(app, []);
 });
 
