@@ -5,6 +5,11 @@ import { hasTag } from './profileColumns';
 const AMOUNT_TAGS = ['total', 'subtotal', 'sales', 'price', 'net', 'gross'];
 const BASIS_TAGS = ['includesTax', 'excludesTax', 'afterDiscount', 'beforeDiscount'];
 const EXCLUDED_TAGS = ['id', 'date', 'qty', 'refund', 'cancellation', 'afterRefund'];
+const MIN_PAID_FILL_RATIO = 0.8;
+
+function hasOnlyTag(column, tag) {
+  return hasTag(column, tag) && column.tags.size === 1 && column.unknownWordCount === 0;
+}
 
 // A column named just "VAT" holds amounts in some tills and rates in others.
 function holdsRates({ cells }, country) {
@@ -49,21 +54,19 @@ function getMoneyKind(column, country) {
   }
   if (hasTag(column, 'tax')) return getTaxKind(column, country);
   if (hasTag(column, 'rate'))
-    return column.tags.size === 1 && holdsRates(column, country) ? 'rate' : null;
+    return hasOnlyTag(column, 'rate') && holdsRates(column, country) ? 'rate' : null;
   if (column.valueType === 'empty' || column.valueType === 'percent') return null;
   // WooCommerce calls the selling price "Item Cost".
   if (hasTag(column, 'cost')) return hasTag(column, 'item') ? 'itemCost' : null;
   return hasTag(column, ...AMOUNT_TAGS, ...BASIS_TAGS) ? 'amount' : null;
 }
 
-// Blanks, 0 or 1 would make "Paid" a flag or a record of what is still owed.
+// Many blanks, 0 or 1 would make "Paid" a flag or a record of what is still owed.
 function holdsPaidAmounts(column) {
   return (
-    hasTag(column, 'payment') &&
-    column.tags.size === 1 &&
-    column.unknownWordCount === 0 &&
+    hasOnlyTag(column, 'payment') &&
     column.valueType === 'number' &&
-    column.fillRatio === 1 &&
+    column.fillRatio >= MIN_PAID_FILL_RATIO &&
     !column.cells.some((cell) => [0, 1].includes(parseNumber(cell, '.')))
   );
 }

@@ -33,7 +33,14 @@ export function isLineDiscountPending(lines, amounts, formulas, discountColumn) 
         isClose(getLineAmount(line, other), getLineAmount(line, base)),
       ),
   );
-  return isUndiscounted || hasTag(base.column, 'gross', 'subtotal');
+  if (isUndiscounted) return true;
+  // Odoo's "Subtotal" is its discounted "Subtotal w/o tax" plus a tax that has no column.
+  const hasDiscountedNetAmount = others.some(
+    (other) =>
+      hasTag(other.column, 'excludesTax') &&
+      isDiscountDeducted(lines, { base: other, others }, formulas),
+  );
+  return !hasDiscountedNetAmount && hasTag(base.column, 'gross', 'subtotal');
 }
 
 function compareWithOtherAmounts(lines, { base, others }, { getTax, getDiscount }) {

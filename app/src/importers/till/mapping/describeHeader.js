@@ -32,7 +32,7 @@ function normalizeLabel(label) {
     .replace(/([a-z])([A-Z])/g, '$1 $2');
   return normalizeText(separatedText)
     .replace(/\bw\/o\b/g, 'without')
-    .replace(/\(- ?[a-z]+\)/g, 'minus refund')
+    .replace(/\(-[ _]?[a-z]+\)/g, 'minus refund')
     .replace(/\b([a-z])\.(?=[a-z])/g, '$1')
     .replace(/#|\bn ?[°º]/g, ' no ')
     .replace(/\d+(?:[.,]\d+)? ?%?/g, ' 0 ')

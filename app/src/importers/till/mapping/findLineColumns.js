@@ -105,6 +105,8 @@ function listStatusColumns(columns) {
   const candidates = columns.filter((column) => {
     if (hasTag(column, 'qty', 'id', 'shipping', ...MONEY_TAGS)) return false;
     if (hasTag(column, 'cancellation', 'refund')) return true;
+    // Wix marks a cancelled order in its fulfilment status only.
+    if (hasTag(column, 'fulfilment')) return hasTag(column, 'status');
     if (column.valueType === 'number' || hasTag(column, 'unrelated')) return false;
     if (hasTag(column, 'status')) return true;
     const isOtherType =

@@ -4,7 +4,7 @@
 export const TAX_WORDS = `tax taxe taxes taxation vat tva *mwst* ust* *steuer steuern *steuerbetrag
   *steuersatz btw* iva impuesto* impost* belasting* gst hst pst qst tps tvq tvh moms`;
 
-export const DISCOUNT_WORDS = `discount discounts disc remise remises reduction* reduc rabais
+export const DISCOUNT_WORDS = `discount discounts disc rem remise remises reduction* reduc rabais
   ristourne* *rabatt* *nachlass* ermassigung* *korting* descuento* desconto* dto sconto sconti promo
   promotion* coupon coupons`;
 
@@ -62,6 +62,7 @@ export const WORDS_BY_TAG = {
     betaald betaling* pagado pago pagato pagamento`,
   cost: `cost costs cogs cout couts achat pa *kosten ek einkauf* inkoop* kostprijs coste costo
     purchase wholesale supply`,
+  fulfilment: 'fulfil*',
   fee: 'fee fees frais gebuhr*',
   unrelated: `profit margin marge margen margine *gewinn* *ertrag *winst beneficio tip tips gratuity
     pourboire* trinkgeld fooi propina  commission balance outstanding due

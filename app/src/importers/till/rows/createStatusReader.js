@@ -8,7 +8,7 @@ const STATUS_PATTERNS = Object.entries({
   cancelled: `cancel canceled cancelled voided annule annulee annules storniert* abgebrochen
     geannuleerd anulad* cancelad* annullat* stornat* deleted supprime* geloscht failed echec echoue*
     fehlgeschlagen mislukt fallid* fallit* declined refuse* abgelehnt expired draft brouillon entwurf
-    parked saved trash`,
+    parked saved trash error erreur fehler`,
   // Either the cancelled line itself, or a negative line that offsets an earlier one.
   reversal:
     'void cancellation annulation storno stornierung annulering anulacion annullo annullamento',
