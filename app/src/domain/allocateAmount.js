@@ -1,19 +1,20 @@
 import { sumBy } from './collections';
-import { roundMoney } from './rounding';
+import { roundTo } from './rounding';
 
-/** Splits `amount` in proportion to `weights`, into whole cents that add up to it exactly. */
-export function allocateAmount(amount, weights) {
+/** Rounds `amounts` so that each running total equals the exact running total, rounded. */
+export function roundCumulatively(amounts, decimals = 2) {
+  let runningTotal = 0;
+  return amounts.map((amount) => {
+    const previousTotal = roundTo(runningTotal, decimals);
+    runningTotal += amount;
+    return roundTo(roundTo(runningTotal, decimals) - previousTotal, decimals);
+  });
+}
+
+/** Splits `amount` in proportion to `weights`, into rounded shares that add up to it exactly. */
+export function allocateAmount(amount, weights, decimals = 2) {
   const totalWeight = sumBy(weights, (weight) => weight);
   if (totalWeight === 0) return weights.map(() => 0);
-
-  let cumulativeWeight = 0;
-  let allocatedAmount = 0;
-  return weights.map((weight) => {
-    cumulativeWeight += weight;
-    const share = roundMoney(
-      roundMoney((amount * cumulativeWeight) / totalWeight) - allocatedAmount,
-    );
-    allocatedAmount += share;
-    return share;
-  });
+  const exactShares = weights.map((weight) => (amount * weight) / totalWeight);
+  return roundCumulatively(exactShares, decimals);
 }

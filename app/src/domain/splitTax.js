@@ -1,3 +1,4 @@
+import { roundCumulatively } from './allocateAmount';
 import { sumBy } from './collections';
 import { roundMoney } from './rounding';
 import { removeTax } from './tax';
@@ -9,17 +10,16 @@ import { removeTax } from './tax';
  *   each rate and each day also stays within a cent of its exact total.
  */
 export function splitTax(groups) {
-  let runningHT = 0;
-  let runningTTC = 0;
-  return groups.map((group) => {
-    const previousHT = roundMoney(runningHT);
-    const previousTTC = roundMoney(runningTTC);
-    runningHT += removeTax(group.totalTTC, group.vatRate);
-    runningTTC += group.totalTTC;
-    const amountHT = roundMoney(roundMoney(runningHT) - previousHT);
-    const amountTTC = roundMoney(roundMoney(runningTTC) - previousTTC);
-    return { ...group, amountHT, tax: roundMoney(amountTTC - amountHT), amountTTC };
-  });
+  const amountsHT = roundCumulatively(
+    groups.map((group) => removeTax(group.totalTTC, group.vatRate)),
+  );
+  const amountsTTC = roundCumulatively(groups.map((group) => group.totalTTC));
+  return groups.map((group, index) => ({
+    ...group,
+    amountHT: amountsHT[index],
+    tax: roundMoney(amountsTTC[index] - amountsHT[index]),
+    amountTTC: amountsTTC[index],
+  }));
 }
 
 /** Adds up entries that have an `amountHT`, a `tax` (null if unknown) and an `amountTTC`. */
