@@ -1,7 +1,7 @@
 import { listPictureItems } from '../artwork/listPictureItems';
 import { renderCompositionSvg } from '../artwork/renderCompositionSvg';
 import { assertLinesPriced } from '../domain/quote';
-import { getLineTotalHT, hasTax } from '../domain/quoteTotals';
+import { hasTax } from '../domain/quoteTotals';
 import { html, trustMarkup } from './html';
 import { listQuoteTotalRows } from './listQuoteTotalRows';
 import { renderDocument } from './renderDocument';
@@ -39,7 +39,7 @@ function renderLine({ format }, line, isTaxed) {
     <td class="number">${format.number(line.qty, 3)}</td>
     <td class="number">${format.money(line.unitPriceHT)}</td>
     ${isTaxed && html`<td class="number">${format.percent(line.vatRate, 3)}</td>`}
-    <td class="number">${format.money(getLineTotalHT(line))}</td>
+    <td class="number">${format.money(line.totalHT)}</td>
   </tr>`;
 }
 

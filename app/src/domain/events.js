@@ -95,10 +95,11 @@ export function mergeEditedLines(storedLines, editedLines) {
  * @param {{saleCount: number, totalTTC: number}} [sales] The event's sales that are not deleted.
  * @returns {'unexpectedSales' | 'differentSales' | null}
  */
-export function findSalesConflict(event, { saleCount, totalTTC } = { saleCount: 0, totalTTC: 0 }) {
+export function findSalesConflict(event, currency, sales = { saleCount: 0, totalTTC: 0 }) {
+  const { saleCount, totalTTC } = sales;
   if (!isDoneEvent(event)) return saleCount > 0 ? 'unexpectedSales' : null;
   const isMatch =
     saleCount === event.lines.length &&
-    roundMoney(totalTTC) === calculateQuoteTotals(event).totalTTC;
+    roundMoney(totalTTC) === calculateQuoteTotals(event, currency).totalTTC;
   return isMatch ? null : 'differentSales';
 }

@@ -1,8 +1,9 @@
+import { getMoneyDecimals } from '../constants/currencies';
 import { AppError } from './AppError';
 import { sumBy } from './collections';
 import { getMarginPct } from './pricing';
 import { calculateQuoteTotals } from './quoteTotals';
-import { roundMoney } from './rounding';
+import { roundMoney, roundTo } from './rounding';
 import { getVatRate } from './tax';
 
 /** @typedef {import('../api/schema').components['schemas']['EventLine']} EventLine */
@@ -33,8 +34,9 @@ export function unlockLine(line) {
 }
 
 function getCurrentPrice(line, pricing, settings) {
+  const priceHT = isFee(line) ? line.unitPriceHT : (pricing?.priceHT ?? 0);
   return {
-    unitPriceHT: roundMoney(isFee(line) ? line.unitPriceHT : (pricing?.priceHT ?? 0)),
+    unitPriceHT: roundTo(priceHT, getMoneyDecimals(settings.currency)),
     vatRate: getVatRate(settings, isFee(line) ? line.vatRate : pricing?.vatRate),
     quotedUnitCostHT: pricing?.totalCost ?? 0,
   };
@@ -62,12 +64,11 @@ function calculateMargin(totalHT, costHT) {
 /** Prices an event, saved or not: locked lines as quoted, the others from today's catalogue. */
 export function buildQuote(costing, event) {
   const lines = event.lines.map((line) => priceEventLine(costing, line));
-  const totals = calculateQuoteTotals({ ...event, lines });
+  const totals = calculateQuoteTotals({ ...event, lines }, costing.settings.currency);
   const quotedCostHT = sumBy(lines, (line) => line.qty * line.quotedUnitCostHT);
   const currentCostHT = sumBy(lines, (line) => line.qty * line.unitCostHT);
   return {
     ...totals,
-    lines,
     quotedMargin: calculateMargin(totals.totalHT, quotedCostHT),
     currentMargin: calculateMargin(totals.totalHT, currentCostHT),
   };

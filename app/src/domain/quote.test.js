@@ -20,6 +20,11 @@ test('a unit price is rounded to the cent before it is multiplied', () => {
   expect(buildQuote(createCosting({ unitCost: 1.111 }), event).subtotalHT).toBe(333);
 });
 
+test('in a currency without cents, a unit price is rounded to a whole amount', () => {
+  const costing = createCosting({ unitCost: 111.1, settings: { currency: 'JPY' } });
+  expect(buildQuote(costing, buildEvent(buildCompositionLine(POSY, 10))).subtotalHT).toBe(3330);
+});
+
 test('each line takes its own tax rate, or else the shop’s', () => {
   const costing = createCosting({ composition: { vatRate: 10 } });
   const event = buildEvent(

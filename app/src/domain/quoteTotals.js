@@ -1,6 +1,7 @@
+import { getMoneyDecimals } from '../constants/currencies';
 import { allocateAmount } from './allocateAmount';
 import { groupBy, sumBy } from './collections';
-import { roundMoney } from './rounding';
+import { roundMoney, roundTo } from './rounding';
 
 /**
  * @typedef {object} TaxGroup The lines that share a tax rate.
@@ -10,49 +11,53 @@ import { roundMoney } from './rounding';
  * @property {number} taxAmount
  */
 
-export function getLineTotalHT({ qty, unitPriceHT }) {
-  return roundMoney(qty * unitPriceHT);
-}
-
 function getSubtotalHT(lines) {
-  return roundMoney(sumBy(lines, getLineTotalHT));
+  return roundMoney(sumBy(lines, (line) => line.totalHT));
 }
 
-function getDiscountHT({ discountKind, discountValue }, subtotalHT) {
+function getDiscountHT({ discountKind, discountValue }, subtotalHT, decimals) {
   const amount = discountKind === 'percent' ? (subtotalHT * discountValue) / 100 : discountValue;
-  return Math.min(roundMoney(amount), subtotalHT);
+  return Math.min(roundTo(amount, decimals), subtotalHT);
 }
 
 /** @returns {TaxGroup[]} Lowest rate first. */
-function listTaxGroups(lines, discountHT) {
+function listTaxGroups(lines, discountHT, decimals) {
   const groups = [...groupBy(lines, (line) => line.vatRate)].sort(
     ([left], [right]) => left - right,
   );
   const subtotals = groups.map(([, groupLines]) => getSubtotalHT(groupLines));
-  const discounts = allocateAmount(discountHT, subtotals);
+  const discounts = allocateAmount(discountHT, subtotals, decimals);
   return groups.map(([vatRate, groupLines], index) => {
-    const baseHT = roundMoney(subtotals[index] - discounts[index]);
-    return { vatRate, lines: groupLines, baseHT, taxAmount: roundMoney((baseHT * vatRate) / 100) };
+    const baseHT = roundTo(subtotals[index] - discounts[index], decimals);
+    const taxAmount = roundTo((baseHT * vatRate) / 100, decimals);
+    return { vatRate, lines: groupLines, baseHT, taxAmount };
   });
 }
 
 /**
- * Adds up a quote in whole cents, so that its printed amounts add up too.
+ * Adds up a quote in the decimals that `currency` prints, so that its printed amounts add up too.
+ * The result has the event's `lines`, each with its `totalHT`.
  * @param {object} event Each of its `lines` must have a `unitPriceHT` and a `vatRate`.
  */
-export function calculateQuoteTotals(event) {
-  const subtotalHT = getSubtotalHT(event.lines);
-  const discountHT = getDiscountHT(event, subtotalHT);
-  const totalHT = roundMoney(subtotalHT - discountHT);
-  const taxGroups = listTaxGroups(event.lines, discountHT);
-  const totalTTC = roundMoney(totalHT + sumBy(taxGroups, (group) => group.taxAmount));
-  return { subtotalHT, discountHT, totalHT, taxGroups, totalTTC };
+export function calculateQuoteTotals(event, currency) {
+  const decimals = getMoneyDecimals(currency);
+  const lines = event.lines.map((line) => ({
+    ...line,
+    totalHT: roundTo(line.qty * line.unitPriceHT, decimals),
+  }));
+  const subtotalHT = getSubtotalHT(lines);
+  const discountHT = getDiscountHT(event, subtotalHT, decimals);
+  const totalHT = roundTo(subtotalHT - discountHT, decimals);
+  const taxGroups = listTaxGroups(lines, discountHT, decimals);
+  const totalTTC = roundTo(totalHT + sumBy(taxGroups, (group) => group.taxAmount), decimals);
+  return { lines, subtotalHT, discountHT, totalHT, taxGroups, totalTTC };
 }
 
 /** Returns each line with `totalTTC`, its share of the quote's total after discount. */
-export function allocateTotalToLines({ taxGroups }) {
+export function allocateTotalToLines({ taxGroups }, currency) {
   return taxGroups.flatMap(({ lines, baseHT, taxAmount }) => {
-    const shares = allocateAmount(baseHT + taxAmount, lines.map(getLineTotalHT));
+    const weights = lines.map((line) => line.totalHT);
+    const shares = allocateAmount(baseHT + taxAmount, weights, getMoneyDecimals(currency));
     return lines.map((line, index) => ({ ...line, totalTTC: shares[index] }));
   });
 }

@@ -1,14 +1,13 @@
 import * as fc from 'fast-check';
-import { allocateAmount } from './allocateAmount';
 import { sumBy } from './collections';
 import { allocateTotalToLines, calculateQuoteTotals } from './quoteTotals';
 
 const FLOWERS = { qty: 10, unitPriceHT: 30, vatRate: 10 };
 const DELIVERY = { qty: 1, unitPriceHT: 100, vatRate: 20 };
 
-function calculateTotals(fields) {
+function calculateTotals(fields, currency = 'EUR') {
   const defaults = { lines: [DELIVERY, FLOWERS], discountKind: 'percent', discountValue: 0 };
-  return calculateQuoteTotals({ ...defaults, ...fields });
+  return calculateQuoteTotals({ ...defaults, ...fields }, currency);
 }
 
 const toCents = (amount) => Math.round(amount * 100);
@@ -24,10 +23,6 @@ const arbitraryEvent = fc.record({
       vatRate: fc.constantFrom(0, 2.6, 10, 14.975, 20),
     }),
   ),
-});
-
-test('an amount that does not divide evenly is allocated to the cent', () => {
-  expect(allocateAmount(1, [1, 1, 1])).toEqual([0.33, 0.34, 0.33]);
 });
 
 test('tax is rounded once for each rate, not for each line', () => {
@@ -50,6 +45,15 @@ test.each([
   });
 });
 
+test('in a currency without cents, the discount and the tax are whole amounts', () => {
+  const lines = [{ qty: 1, unitPriceHT: 1005, vatRate: 10 }];
+  expect(calculateTotals({ lines, discountValue: 10 }, 'JPY')).toMatchObject({
+    discountHT: 101,
+    taxGroups: [{ baseHT: 904, taxAmount: 90 }],
+    totalTTC: 994,
+  });
+});
+
 test('a discount never exceeds the subtotal', () => {
   expect(calculateTotals({ discountKind: 'amount', discountValue: 999 }).totalTTC).toBe(0);
 });
@@ -57,7 +61,7 @@ test('a discount never exceeds the subtotal', () => {
 test('the printed bases and taxes add up to the total', async () => {
   await fc.assert(
     fc.property(arbitraryEvent, (event) => {
-      const { taxGroups, totalTTC } = calculateQuoteTotals(event);
+      const { taxGroups, totalTTC } = calculateQuoteTotals(event, 'EUR');
       const cents = sumBy(taxGroups, (group) => toCents(group.baseHT) + toCents(group.taxAmount));
       expect(cents / 100).toBe(totalTTC);
     }),
@@ -68,8 +72,8 @@ test('the printed bases and taxes add up to the total', async () => {
 test('the shares of the lines add up to the total', async () => {
   await fc.assert(
     fc.property(arbitraryEvent, (event) => {
-      const totals = calculateQuoteTotals(event);
-      const cents = sumBy(allocateTotalToLines(totals), (line) => toCents(line.totalTTC));
+      const totals = calculateQuoteTotals(event, 'EUR');
+      const cents = sumBy(allocateTotalToLines(totals, 'EUR'), (line) => toCents(line.totalTTC));
       expect(cents / 100).toBe(totals.totalTTC);
     }),
     { seed: 8 },

@@ -188,3 +188,11 @@ describe('lists', () => {
     });
   });
 });
+
+test('in a currency without cents, the sales of a done event match its quote', async () => {
+  store = await createTestStore({ settings: { currency: 'JPY' } });
+  await addWedding(store, { status: 'done', discountValue: 7 });
+
+  expect(await listSales()).toMatchObject([{ totalTTC: 200 }]);
+  expect((await store.read(loadUpcomingEvents)).conflictingEvents).toEqual([]);
+});

@@ -5,6 +5,7 @@ import { allocateTotalToLines } from '../../domain/quoteTotals';
 import { deleteRecords, saveRecords } from '../recordStore/saveRecords';
 import { loadSaleCosting } from '../saleCosting';
 import { buildUnlinkedSale } from '../saleRepository';
+import { getSettings } from '../settingsRepository';
 
 /** Deletes the event's sales, and with them their stock moves, except those in `keptIds`. */
 export async function deleteEventSales(db, eventId, keptIds = []) {
@@ -23,7 +24,7 @@ export async function saveEventSales(db, costing, event) {
   const compositions = quote.lines.map((line) => line.composition).filter(Boolean);
   const { linkSale } = await loadSaleCosting(db, compositions);
 
-  const sales = allocateTotalToLines(quote).map((line) => {
+  const sales = allocateTotalToLines(quote, costing.settings.currency).map((line) => {
     const sale = buildUnlinkedSale(db, costing.settings, {
       id: deriveId('eventSale', event.id, line.id),
       source: 'event',
@@ -45,6 +46,7 @@ export async function saveEventSales(db, costing, event) {
 
 /** Returns `events`, each with its `salesConflict` from `findSalesConflict`. */
 export async function attachSalesConflicts(db, events) {
+  const { currency } = await getSettings(db);
   const rows = await db.getAll(
     `SELECT event_id AS eventId, count(*) AS saleCount, sum(total_ttc) AS totalTTC
      FROM sales INDEXED BY sales_by_event
@@ -53,6 +55,6 @@ export async function attachSalesConflicts(db, events) {
   const salesByEventId = new Map(rows.map((row) => [row.eventId, row]));
   return events.map((event) => ({
     ...event,
-    salesConflict: findSalesConflict(event, salesByEventId.get(event.id)),
+    salesConflict: findSalesConflict(event, currency, salesByEventId.get(event.id)),
   }));
 }

@@ -3,6 +3,7 @@ import { buildQuote, isLineLocked } from '../../domain/quote';
 import { calculateQuoteTotals } from '../../domain/quoteTotals';
 import { loadCosting } from '../compositionRepository';
 import { selectEntities } from '../recordStore/readRecords';
+import { getSettings } from '../settingsRepository';
 import { getEvent, loadLinesCosting } from './eventRepository';
 import { attachSalesConflicts } from './eventSales';
 
@@ -31,11 +32,12 @@ export async function loadEventList(db) {
 
 /** A booked event stays listed after its date, until it is marked done. */
 export async function loadUpcomingEvents(db) {
+  const { currency } = await getSettings(db);
   const allEvents = await listAllEvents(db);
   return {
     bookedEvents: allEvents
       .filter((event) => !event.deleted && event.status === 'booked')
-      .map((event) => ({ ...event, totalTTC: calculateQuoteTotals(event).totalTTC })),
+      .map((event) => ({ ...event, totalTTC: calculateQuoteTotals(event, currency).totalTTC })),
     conflictingEvents: allEvents.filter((event) => event.salesConflict),
   };
 }

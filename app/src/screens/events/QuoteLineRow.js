@@ -4,12 +4,11 @@ import { CompositionPicture } from '../../artwork/CompositionPicture';
 import { listPictureItems } from '../../artwork/listPictureItems';
 import { IconTile, ListRow } from '../../components';
 import { isFee } from '../../domain/quote';
-import { getLineTotalHT } from '../../domain/quoteTotals';
 import { useFormat } from '../../hooks/useFormat';
 
 /**
  * With a `control` for the quantity, the line's total moves into the subtitle.
- * @param {{line: import('../../domain/quote').QuoteLine}} props
+ * @param {{line: import('../../domain/quote').QuoteLine & {totalHT: number}}} props
  */
 export function QuoteLineRow({ line, control, onPress }) {
   const { t } = useTranslation('events');
@@ -17,7 +16,7 @@ export function QuoteLineRow({ line, control, onPress }) {
   const amounts = {
     quantity: format.number(line.qty, 3),
     price: format.money(line.unitPriceHT),
-    total: format.money(getLineTotalHT(line)),
+    total: format.money(line.totalHT),
   };
   const priceText = t(control ? 'line.unitPriceAndTotal' : 'line.quantityAndPrice', amounts);
 
