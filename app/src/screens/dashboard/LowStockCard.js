@@ -7,6 +7,7 @@ export function LowStockCard({ lowCount, coveredCount, monitoredCount, style }) 
   const { t } = useTranslation('dashboard');
   const navigation = useNavigation();
   const label = t('lowStock.title');
+  const isCovered = coveredCount === lowCount;
 
   if (lowCount === 0) {
     const caption = t(monitoredCount > 0 ? 'lowStock.nothingToOrder' : 'lowStock.noLevels');
@@ -22,9 +23,9 @@ export function LowStockCard({ lowCount, coveredCount, monitoredCount, style }) 
         <Stat label={label} value={t('lowStock.count', { count: lowCount })} />
       </Touchable>
       <TextLink
-        label={t(coveredCount === lowCount ? 'lowStock.ordered' : 'lowStock.order')}
+        label={t(isCovered ? 'lowStock.ordered' : 'lowStock.order')}
         trailingIcon="arrow-forward"
-        onPress={() => navigation.navigate('OrderForm')}
+        onPress={() => navigation.navigate(isCovered ? 'OrderHistory' : 'OrderForm')}
       />
     </Card>
   );

@@ -4,6 +4,7 @@ import { grantPremium } from '../../../test/grantPremium';
 import { renderApp, runAndSettle } from '../../../test/renderApp';
 import { waitForRoute } from '../../../test/screenActions';
 import { addComposition, addFixedCost, addItem, addSale } from '../../../test/shopBuilders';
+import { saveSentOrder } from '../../db/orderRepository';
 
 /** Sells 1,500 HT with a material cost of 500, against 3,000 of monthly fixed costs. */
 async function seedFreeShop(store, saleFields) {
@@ -145,6 +146,18 @@ test.each([
   await pressText(/link them/);
 
   await waitForRoute(app, routeName);
+});
+
+test('low stock that is on the way opens the orders, without premium', async () => {
+  async function seed(store) {
+    const { id: itemId } = await addItem(store, { threshold: 5, targetLevel: 20 });
+    await store.write((db) => saveSentOrder(db, { lines: [{ itemId, qty: 20 }] }));
+  }
+  const app = await renderApp({ seed });
+
+  await pressText('On the way');
+
+  await waitForRoute(app, 'OrderHistory');
 });
 
 test('the first steps can be hidden', async () => {
