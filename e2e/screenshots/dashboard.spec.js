@@ -35,7 +35,10 @@ test('a running shop', async ({ openDevice, t, language, capture }) => {
   await capture('net-in-pocket-projected');
   await goBack();
 
-  await pressButton(page, t('common:actions.seeAll'));
+  await page
+    .getByRole('button', { name: t('common:actions.seeAll') })
+    .last()
+    .click();
   await capture('seasonal');
   await goBack();
 
