@@ -18,7 +18,7 @@ import {
 
 const shop = setUpInMemoryShop();
 
-describe('rule 1: one corrected clock', () => {
+describe('one corrected clock', () => {
   test.each([-DAY_MS, DAY_MS])('a reply corrects a clock error of %d ms', async (clockErrorMs) => {
     const device = await shop.startDevice({ clockErrorMs });
     expect(device.store.clock.getTime()).toBe(Date.now());
@@ -68,7 +68,7 @@ describe('rule 1: one corrected clock', () => {
   });
 });
 
-describe('rule 2: clock_skew', () => {
+describe('clock_skew', () => {
   let device, item;
 
   beforeEach(async () => {

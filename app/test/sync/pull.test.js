@@ -22,7 +22,7 @@ async function fillServer() {
   return device;
 }
 
-describe('rule 4: pages by version', () => {
+describe('pages by version', () => {
   test('a new device receives every page', async () => {
     const sourceDevice = await fillServer();
 
@@ -44,7 +44,7 @@ describe('rule 4: pages by version', () => {
   });
 });
 
-describe('rule 5: saving a page', () => {
+describe('saving a page', () => {
   test('a pull resumes after the last saved page on restart', async () => {
     await fillServer();
     const connection = openNodeDatabase();
@@ -154,7 +154,7 @@ describe("a device's own push", () => {
   });
 });
 
-describe('rule 7: the first pull', () => {
+describe('the first pull', () => {
   test('reports its progress, and completes only with the last page', async () => {
     await fillServer();
     const { engine } = await shop.createDevice();

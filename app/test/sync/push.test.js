@@ -27,7 +27,7 @@ async function startDeviceWithStaleEdit() {
   return device;
 }
 
-describe('rule 2: the later timestamp wins', () => {
+describe('the later timestamp wins', () => {
   test('a stale edit is replaced by the stored record', async () => {
     const device = await startDeviceWithStaleEdit();
 
@@ -64,7 +64,7 @@ describe('rule 2: the later timestamp wins', () => {
   });
 });
 
-describe('rule 3: an edit during a push', () => {
+describe('an edit during a push', () => {
   test('stays pending when the sent version is accepted', async () => {
     const device = await shop.startDevice();
     interceptNextReply(device, '/sync/push', () => saveRent(device, 200));
@@ -88,7 +88,7 @@ describe('rule 3: an edit during a push', () => {
   });
 });
 
-describe('rule 8: an automatic write', () => {
+describe('an automatic write', () => {
   test('does not beat an earlier edit by a user', async () => {
     const starterItem = {
       key: 'rose',

@@ -20,7 +20,7 @@ async function startDeviceWithRejectedRent() {
   return device;
 }
 
-describe('rule 3: a rejected record', () => {
+describe('a rejected record', () => {
   test('stays on the device and is listed with its reason', async () => {
     const { engine } = await startDeviceWithRejectedRent();
 

@@ -4,7 +4,7 @@ import { SECOND_MS, advanceTime, setUpInMemoryShop, syncDevice } from './setUpIn
 
 const shop = setUpInMemoryShop();
 
-describe('rule 10: after a restore from an older backup', () => {
+describe('after a restore from an older backup', () => {
   let device, restoreBackup;
 
   beforeEach(async () => {

@@ -18,7 +18,7 @@ async function changePassword(device) {
   device.token = (await device.apiClient.changePassword(passwords)).token;
 }
 
-describe('rule 7: a 401', () => {
+describe('a 401', () => {
   test('is reported once and stops the engine', async () => {
     const device = await shop.startDevice({ isLive: true });
     revokeSessions();
@@ -83,7 +83,7 @@ describe('a password change on this device', () => {
   });
 });
 
-describe('rule 9: an outdated app', () => {
+describe('an outdated app', () => {
   let device;
 
   beforeEach(async () => {

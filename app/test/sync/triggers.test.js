@@ -14,7 +14,7 @@ async function saveRentElsewhere(amount) {
   await advanceTime();
 }
 
-describe('rule 6: sync runs', () => {
+describe('sync runs', () => {
   test('after a write', async () => {
     await saveRent(await shop.startDevice(), 100);
     await advanceTime();
