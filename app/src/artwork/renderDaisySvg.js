@@ -16,7 +16,7 @@ function getPetalOpacity(percent, petalIndex) {
 }
 
 /** The daisy in a 200 × 200 box. Its petals fill clockwise from the top, 5 % each. */
-export function drawGaugeDaisy({
+function drawGaugeDaisy({
   percent = 100,
   petalColor = Colors.primary,
   centerColor = Colors.gaugeCentre,

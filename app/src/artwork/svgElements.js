@@ -53,7 +53,7 @@ export function traceEllipse(center, radiusX, radiusY, angle = 0) {
 }
 
 /** Path data of a leaf or petal that is pointed at both ends and grows from `base`. */
-export function traceBlade(base, angle, length, width) {
+function traceBlade(base, angle, length, width) {
   const middle = getPolarPoint(angle, length * 0.5, base);
   const left = formatPoint(getPolarPoint(angle - 90, width, middle));
   const right = formatPoint(getPolarPoint(angle + 90, width, middle));

@@ -54,5 +54,4 @@ export { PickerInput } from './fields/PickerInput';
 export { SelectField } from './fields/SelectField';
 export { SelectInput } from './fields/SelectInput';
 export { TextField } from './fields/TextField';
-export { TimeField } from './fields/TimeField';
 export { TimeInput } from './fields/TimeInput';

@@ -30,7 +30,7 @@ export async function listPricedItems(db, ids) {
 }
 
 /** Like `listPricedItems`, with each item's `stockQty` and `countedAt`. */
-export async function listStockedItems(db, ids) {
+async function listStockedItems(db, ids) {
   const items = await listPricedItems(db, ids);
   const levels = await getStockLevels(db, ids);
   return items.map((item) => Object.assign(item, levels.get(item.id)));

@@ -1,3 +1,4 @@
+import { pickChangedFields } from './pickChangedFields';
 import { removeNoise, roundMoney } from './rounding';
 import { addTax, getVatRate, removeTax } from './tax';
 
@@ -65,11 +66,6 @@ export function toComposition(values, settings) {
 }
 
 /** Returns the fields of the Composition record that differ between two sets of form values. */
-export function getChangedFields(initialValues, values, settings) {
-  const initialComposition = toComposition(initialValues, settings);
-  return Object.fromEntries(
-    Object.entries(toComposition(values, settings)).filter(
-      ([field, value]) => JSON.stringify(value) !== JSON.stringify(initialComposition[field]),
-    ),
-  );
+export function getCompositionChanges(initialValues, values, settings) {
+  return pickChangedFields(toComposition(initialValues, settings), toComposition(values, settings));
 }

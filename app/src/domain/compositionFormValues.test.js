@@ -1,5 +1,5 @@
 import { TEST_SETTINGS } from '../../test/createTestStore';
-import { getChangedFields, toComposition, toFormValues } from './compositionFormValues';
+import { getCompositionChanges, toComposition, toFormValues } from './compositionFormValues';
 
 function buildValues(fields) {
   const defaults = { name: 'Blush', kind: 'product', lines: [], labourMinutes: 0, vatRate: null };
@@ -38,5 +38,5 @@ test('only edited fields count as changed, and a budget never does', () => {
   const initialValues = buildValues({ priceOverrideHT: 9.99 / 1.2 });
   const values = { ...initialValues, name: ' Peach ', budgetTTC: 40 };
 
-  expect(getChangedFields(initialValues, values, TEST_SETTINGS)).toEqual({ name: 'Peach' });
+  expect(getCompositionChanges(initialValues, values, TEST_SETTINGS)).toEqual({ name: 'Peach' });
 });

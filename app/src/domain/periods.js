@@ -34,7 +34,3 @@ export function getPeriod(kind, date, weekStartsOn) {
 export function getPreviousPeriod({ kind, start }) {
   return getPeriod(kind, shiftDate(start, -1), parseDate(start).getDay());
 }
-
-export function getNextPeriod({ kind, start, end }) {
-  return getPeriod(kind, shiftDate(end, 1), parseDate(start).getDay());
-}

@@ -1,4 +1,4 @@
-import { getNextPeriod, getPeriod, getPreviousPeriod } from './periods';
+import { getPeriod, getPreviousPeriod } from './periods';
 
 test.each([
   ['week', 1, '2027-01-04', '2027-01-10'],
@@ -14,6 +14,6 @@ test('the previous week keeps the first weekday', () => {
   expect(getPreviousPeriod(getPeriod('week', '2027-01-10', 0)).start).toBe('2027-01-03');
 });
 
-test('the next month has its own length', () => {
-  expect(getNextPeriod(getPeriod('month', '2027-01-31', 1)).end).toBe('2027-02-28');
+test('the previous month has its own length', () => {
+  expect(getPreviousPeriod(getPeriod('month', '2027-03-31', 1)).end).toBe('2027-02-28');
 });

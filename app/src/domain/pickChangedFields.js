@@ -1,6 +1,8 @@
-/** Returns the fields of `values` that are not strictly equal to those of `initialValues`. */
+/** Returns the fields of `values` whose JSON differs from that of the same field of `initialValues`. */
 export function pickChangedFields(initialValues, values) {
   return Object.fromEntries(
-    Object.entries(values).filter(([field, value]) => value !== initialValues[field]),
+    Object.entries(values).filter(
+      ([field, value]) => JSON.stringify(value) !== JSON.stringify(initialValues[field]),
+    ),
   );
 }

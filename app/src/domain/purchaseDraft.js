@@ -1,5 +1,6 @@
 // A purchase draft is a purchase as its form holds it. A line's `unitPriceHT` may still be null.
 import { AppError } from './AppError';
+import { pickChangedFields } from './pickChangedFields';
 
 export function toPurchaseDraft(purchase) {
   return {
@@ -27,10 +28,7 @@ export function getPurchaseChanges(purchase, { isOrderReceived, ...draft }, rece
     orderId: isOrderReceived ? receivableOrderId : null,
   };
   if (!purchase.id) return { ...purchase, ...fields };
-  const changedEntries = Object.entries(fields).filter(
-    ([name, value]) => JSON.stringify(value) !== JSON.stringify(purchase[name]),
-  );
-  return { id: purchase.id, deleted: false, ...Object.fromEntries(changedEntries) };
+  return { id: purchase.id, deleted: false, ...pickChangedFields(purchase, fields) };
 }
 
 /** @throws {AppError} `missing_price`, with the `name` of the first item that has none. */

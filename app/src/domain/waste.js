@@ -13,7 +13,7 @@ export function hasTooManyUnlinkedSales(estimatedSharePct) {
 }
 
 /** The discarded share of what was sold or discarded, in whole percent, or null for too little. */
-export function measureLossPct(discardedQty, soldQty) {
+function measureLossPct(discardedQty, soldQty) {
   const sampleQty = discardedQty + soldQty;
   if (soldQty <= 0 || sampleQty < MIN_SAMPLE_QTY) return null;
   return roundTo((discardedQty / sampleQty) * 100);

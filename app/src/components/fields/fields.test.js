@@ -2,7 +2,16 @@ import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 import { useForm } from 'react-hook-form';
 
 import { renderWithKit } from '../../../test/renderWithKit';
-import { Button, DateField, NumberField, PickerField, SelectField, TextField, TimeField } from '..';
+import {
+  Button,
+  ChoiceField,
+  DateField,
+  NumberField,
+  PickerField,
+  SelectField,
+  TextField,
+  TimeInput,
+} from '..';
 
 const OPTIONS = [
   { value: null, label: 'None' },
@@ -148,10 +157,10 @@ test('PickerField submits an option found without its accents', async () => {
 });
 
 test.each([
-  ['DateField', '2027-02-14', DateField, null],
-  ['TimeField', '23:30', TimeField, '08:00'],
-])('%s submits the local value %s', async (_name, expected, field, defaultValue) => {
-  const onSubmit = await renderField(field, { defaultValue });
+  ['DateField', '2027-02-14', DateField, { defaultValue: null }],
+  ['TimeInput', '23:30', ChoiceField, { input: TimeInput, defaultValue: '08:00' }],
+])('%s submits the local value %s', async (_name, expected, field, props) => {
+  const onSubmit = await renderField(field, props);
 
   await pressLabel('Field');
   await pressLabel('Pick');

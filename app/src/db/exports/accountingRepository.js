@@ -7,7 +7,7 @@ import { getSettings } from '../settingsRepository';
 const SALES_IN_RANGE = 'sales.deleted = 0 AND is_excluded = 0 AND sales.date BETWEEN ? AND ?';
 
 /** Returns every sale of the range, by rate and then date. */
-export async function listSaleEntries(db, { start, end }) {
+async function listSaleEntries(db, { start, end }) {
   const sales = await db.getAll(
     `SELECT sales.id, sales.date, raw_name AS label, qty, vat_rate AS vatRate,
        total_ttc AS totalTTC, events.client AS counterparty
@@ -19,7 +19,7 @@ export async function listSaleEntries(db, { start, end }) {
 }
 
 /** Returns one entry for each rate and day that has sales, in that order. */
-export async function listDailySaleEntries(db, { start, end }) {
+async function listDailySaleEntries(db, { start, end }) {
   const days = await db.getAll(
     `SELECT date, vat_rate AS vatRate, total(total_ttc) AS totalTTC, count(*) AS saleCount
      FROM sales WHERE ${SALES_IN_RANGE} GROUP BY vat_rate, date ORDER BY vat_rate, date`,
@@ -29,7 +29,7 @@ export async function listDailySaleEntries(db, { start, end }) {
 }
 
 /** Returns the confirmed purchases of the range. `tax` is null where the user entered none. */
-export async function listPurchaseEntries(db, { start, end }) {
+async function listPurchaseEntries(db, { start, end }) {
   const settings = await getSettings(db);
   const purchases = await db.getAll(
     `SELECT purchases.id, date, invoice_number AS invoiceNumber, suppliers.name AS counterparty,

@@ -21,7 +21,7 @@ function listSpellings(entries, name) {
 }
 
 /** Returns the ids of the sales that follow `mapping`, so not those that the user relinked. */
-export async function listMappedSaleIds(db, { name, kind, compositionId }) {
+async function listMappedSaleIds(db, { name, kind, compositionId }) {
   const sales = await db.getAll(
     `SELECT id, raw_name AS name FROM sales
      WHERE deleted = 0 AND ${CONDITION_BY_KIND[kind]} AND composition_id IS ? AND source = 'import'`,

@@ -2,7 +2,11 @@ import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 
 import { calculateBudget } from '../../domain/budget';
-import { getChangedFields, toComposition, toFormValues } from '../../domain/compositionFormValues';
+import {
+  getCompositionChanges,
+  toComposition,
+  toFormValues,
+} from '../../domain/compositionFormValues';
 
 /**
  * Holds the editor's fields, and prices them on every change. A later `initialComposition` is
@@ -24,7 +28,7 @@ export function useCompositionForm(initialComposition, costing) {
     composition,
     pricing,
     budget: pricing && values.budgetTTC > 0 ? calculateBudget(pricing, values.budgetTTC) : null,
-    changedFields: getChangedFields(initialValues, values, settings),
+    changedFields: getCompositionChanges(initialValues, values, settings),
   };
 }
 

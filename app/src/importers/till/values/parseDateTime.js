@@ -1,6 +1,6 @@
 import { findMonthNumber } from '../../monthNames';
 
-export const DATE_ORDERS = ['dayFirst', 'monthFirst', 'yearFirst'];
+const DATE_ORDERS = ['dayFirst', 'monthFirst', 'yearFirst'];
 
 const MAX_TEXT_LENGTH = 80;
 const MIN_YEAR = 1990;
