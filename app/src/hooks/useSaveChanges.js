@@ -1,4 +1,4 @@
-import { useErrorMessage } from './useErrorMessage';
+import { useErrorToast } from './useErrorToast';
 import { useStoreMutation } from './useStoreMutation';
 import { useToast } from './useToast';
 import { useUnsavedChangesGuard } from './useUnsavedChangesGuard';
@@ -9,7 +9,7 @@ import { useUnsavedChangesGuard } from './useUnsavedChangesGuard';
  */
 export function useSaveChanges({ write, isDirty, successMessage }) {
   const toast = useToast();
-  const getErrorMessage = useErrorMessage();
+  const showError = useErrorToast();
   const mutation = useStoreMutation(write);
   const leaveScreen = useUnsavedChangesGuard(isDirty);
 
@@ -19,7 +19,7 @@ export function useSaveChanges({ write, isDirty, successMessage }) {
       toast.success(successMessage);
       leaveScreen();
     } catch (error) {
-      toast.error(getErrorMessage(error));
+      showError(error);
     }
   };
 }

@@ -4,9 +4,8 @@ import { useServices } from '../context/ServicesContext';
 import { useSettings } from '../context/SettingsContext';
 import { useStore } from '../context/StoreContext';
 import { getContactDetails } from '../db/settingsRepository';
-import { useErrorMessage } from './useErrorMessage';
+import { useErrorToast } from './useErrorToast';
 import { useFormat } from './useFormat';
-import { useToast } from './useToast';
 
 const LETTER_PAPER_COUNTRIES = ['US', 'CA', 'MX'];
 
@@ -21,8 +20,7 @@ export function useSharePdf(namespace) {
   const { country } = useSettings();
   const store = useStore();
   const format = useFormat();
-  const toast = useToast();
-  const getErrorMessage = useErrorMessage(namespace);
+  const showError = useErrorToast(namespace);
 
   return async function sharePdf({ title, render }) {
     try {
@@ -38,7 +36,7 @@ export function useSharePdf(namespace) {
       await sharing.shareFile({ uri, mimeType: 'application/pdf', title });
       return true;
     } catch (error) {
-      toast.error(getErrorMessage(error));
+      showError(error);
       return false;
     }
   };

@@ -1,9 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
 import { restoreRecords } from '../db/recordStore/saveRecords';
-import { useErrorMessage } from './useErrorMessage';
+import { useErrorToast } from './useErrorToast';
 import { useStoreMutation } from './useStoreMutation';
-import { useToast } from './useToast';
 import { useUndoableWrite } from './useUndoableWrite';
 
 /**
@@ -17,13 +16,12 @@ import { useUndoableWrite } from './useUndoableWrite';
  */
 export function useUndoableDelete({ type, namespace, writeDeletion }) {
   const { t } = useTranslation(namespace);
-  const toast = useToast();
-  const getErrorMessage = useErrorMessage(namespace);
+  const showError = useErrorToast(namespace);
   const writeWithUndo = useUndoableWrite(namespace);
   const restoration = useStoreMutation((db, id) => restoreRecords(db, type, [id]));
 
   function restoreRecord({ id }) {
-    return restoration.mutateAsync(id).catch((error) => toast.error(getErrorMessage(error)));
+    return restoration.mutateAsync(id).catch(showError);
   }
 
   function deleteRecord({ id, name }) {

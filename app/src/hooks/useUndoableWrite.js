@@ -1,5 +1,5 @@
 import { useStore } from '../context/StoreContext';
-import { useErrorMessage } from './useErrorMessage';
+import { useErrorToast } from './useErrorToast';
 import { useToast } from './useToast';
 
 /**
@@ -10,11 +10,7 @@ import { useToast } from './useToast';
 export function useUndoableWrite(namespace) {
   const store = useStore();
   const toast = useToast();
-  const getErrorMessage = useErrorMessage(namespace);
-
-  function showError(error) {
-    toast.error(getErrorMessage(error));
-  }
+  const showError = useErrorToast(namespace);
 
   return async function writeWithUndo({ write, undo, message }) {
     try {

@@ -7,8 +7,7 @@ import { useSyncEngine } from '../../context/SyncContext';
 import { writeDataArchive } from '../../db/account/writeDataArchive';
 import { toDateString } from '../../domain/calendar';
 import { useAsyncPress } from '../../hooks/useAsyncPress';
-import { useErrorMessage } from '../../hooks/useErrorMessage';
-import { useToast } from '../../hooks/useToast';
+import { useErrorToast } from '../../hooks/useErrorToast';
 
 const FAILED_SYNC_STATES = ['offline', 'error', 'updateRequired'];
 
@@ -19,8 +18,7 @@ export function useDataExport() {
   const { clock, files, sharing } = useServices();
   const store = useStore();
   const syncEngine = useSyncEngine();
-  const toast = useToast();
-  const getErrorMessage = useErrorMessage('account');
+  const showError = useErrorToast('account');
   const [result, setResult] = useState(null);
 
   async function readImagePage(scanImagePath, page) {
@@ -44,7 +42,7 @@ export function useDataExport() {
   }
 
   const { handlePress: exportData, isPending } = useAsyncPress(() =>
-    shareArchive().catch((error) => toast.error(getErrorMessage(error))),
+    shareArchive().catch(showError),
   );
 
   return { exportData, isPending, result };

@@ -4,9 +4,8 @@ import { BottomSheet } from '../../components';
 import { getItem, saveItem } from '../../db/itemRepository';
 import { toItemInput } from '../../domain/itemDraft';
 import { useConfirmedClose } from '../../hooks/useConfirmedClose';
-import { useErrorMessage } from '../../hooks/useErrorMessage';
+import { useErrorToast } from '../../hooks/useErrorToast';
 import { useStoreMutation } from '../../hooks/useStoreMutation';
-import { useToast } from '../../hooks/useToast';
 import { ItemFormFooter } from './ItemFormFooter';
 import { ItemIdentityFields } from './ItemIdentityFields';
 import { ItemPriceFields } from './ItemPriceFields';
@@ -26,8 +25,7 @@ async function createItem(db, draft) {
  */
 export function NewItemSheet({ initialValues, onCreated, onClose }) {
   const { t } = useTranslation('catalogue');
-  const toast = useToast();
-  const getErrorMessage = useErrorMessage('catalogue');
+  const showError = useErrorToast('catalogue');
   const form = useItemForm(initialValues);
   const closeSheet = useConfirmedClose(form.formState.isDirty, onClose);
   const mutation = useStoreMutation(createItem);
@@ -36,7 +34,7 @@ export function NewItemSheet({ initialValues, onCreated, onClose }) {
     try {
       onCreated(await mutation.mutateAsync(draft));
     } catch (error) {
-      toast.error(getErrorMessage(error));
+      showError(error);
     }
   });
 

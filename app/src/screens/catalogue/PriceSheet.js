@@ -6,7 +6,7 @@ import { getItemChanges, toDraft } from '../../domain/itemDraft';
 import { getUsualPackPrice } from '../../domain/prices';
 import { roundMoney } from '../../domain/rounding';
 import { useConfirmedClose } from '../../hooks/useConfirmedClose';
-import { useErrorMessage } from '../../hooks/useErrorMessage';
+import { useErrorToast } from '../../hooks/useErrorToast';
 import { useStoreMutation } from '../../hooks/useStoreMutation';
 import { useToast } from '../../hooks/useToast';
 import { ItemFormFooter } from './ItemFormFooter';
@@ -17,7 +17,7 @@ import { useItemForm } from './useItemForm';
 export function PriceSheet({ item, onClose }) {
   const { t } = useTranslation('catalogue');
   const toast = useToast();
-  const getErrorMessage = useErrorMessage('catalogue');
+  const showError = useErrorToast('catalogue');
   const packPrice = item.price ? roundMoney(getUsualPackPrice(item)) : null;
   const form = useItemForm({ ...toDraft(item), packPrice });
   const { defaultValues, isDirty } = form.formState;
@@ -31,7 +31,7 @@ export function PriceSheet({ item, onClose }) {
       onClose();
       toast.success(t('price.saved'));
     } catch (error) {
-      toast.error(getErrorMessage(error));
+      showError(error);
     }
   });
 

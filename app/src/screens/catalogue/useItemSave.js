@@ -5,10 +5,9 @@ import { saveItem } from '../../db/itemRepository';
 import { getItemChanges, toItemInput } from '../../domain/itemDraft';
 import { getUnitPrice } from '../../domain/prices';
 import { isPriceJump } from '../../domain/priceTrend';
-import { useErrorMessage } from '../../hooks/useErrorMessage';
+import { useErrorToast } from '../../hooks/useErrorToast';
 import { useFormat } from '../../hooks/useFormat';
 import { useStoreMutation } from '../../hooks/useStoreMutation';
-import { useToast } from '../../hooks/useToast';
 import { getDraftArtwork } from './useItemForm';
 
 /**
@@ -19,9 +18,8 @@ import { getDraftArtwork } from './useItemForm';
 export function useItemSave(id, initialDraft) {
   const { t } = useTranslation('catalogue');
   const format = useFormat();
-  const toast = useToast();
   const { confirm } = useDialog();
-  const getErrorMessage = useErrorMessage('catalogue');
+  const showError = useErrorToast('catalogue');
   const mutation = useStoreMutation(saveItem);
 
   function confirmPrice(draft) {
@@ -47,7 +45,7 @@ export function useItemSave(id, initialDraft) {
     try {
       return await mutation.mutateAsync(input);
     } catch (error) {
-      toast.error(getErrorMessage(error));
+      showError(error);
       return null;
     }
   };

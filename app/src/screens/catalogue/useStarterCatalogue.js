@@ -5,7 +5,7 @@ import { listStarterItems } from '../../constants/starterCatalogue';
 import { useSettings } from '../../context/SettingsContext';
 import { importStarterItems } from '../../db/starterCatalogueRepository';
 import { sortByName } from '../../domain/searchText';
-import { useErrorMessage } from '../../hooks/useErrorMessage';
+import { useErrorToast } from '../../hooks/useErrorToast';
 import { useStoreMutation } from '../../hooks/useStoreMutation';
 import { useToast } from '../../hooks/useToast';
 
@@ -18,7 +18,7 @@ export function useStarterCatalogue() {
   const language = i18n.resolvedLanguage;
   const { country, currency } = useSettings();
   const toast = useToast();
-  const getErrorMessage = useErrorMessage('catalogue');
+  const showError = useErrorToast('catalogue');
   const mutation = useStoreMutation(importStarterItems);
   const starterItems = useMemo(
     () => sortByName(listStarterItems({ language, country, currency })),
@@ -30,7 +30,7 @@ export function useStarterCatalogue() {
       toast.success(t('starter.added', { count: await mutation.mutateAsync(items) }));
       return true;
     } catch (error) {
-      toast.error(getErrorMessage(error));
+      showError(error);
       return false;
     }
   }

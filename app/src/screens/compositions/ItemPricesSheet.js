@@ -9,17 +9,15 @@ import { useSettings } from '../../context/SettingsContext';
 import { saveItemPrices } from '../../db/compositions/saveItemPrices';
 import { getUsualPackPrice } from '../../domain/prices';
 import { useConfirmedClose } from '../../hooks/useConfirmedClose';
-import { useErrorMessage } from '../../hooks/useErrorMessage';
+import { useErrorToast } from '../../hooks/useErrorToast';
 import { useFormat } from '../../hooks/useFormat';
 import { useStoreMutation } from '../../hooks/useStoreMutation';
-import { useToast } from '../../hooks/useToast';
 
 /** Sets the pack price of `items`. An item whose field is left empty keeps its estimate. */
 export function ItemPricesSheet({ items, onClose }) {
   const { t } = useTranslation('compositions');
   const format = useFormat();
-  const toast = useToast();
-  const getErrorMessage = useErrorMessage('compositions');
+  const showError = useErrorToast('compositions');
   const { isVatRegistered } = useSettings();
   const saving = useStoreMutation(saveItemPrices);
   const { control, formState, handleSubmit } = useForm({
@@ -32,7 +30,7 @@ export function ItemPricesSheet({ items, onClose }) {
       await saving.mutateAsync(packPrices);
       onClose();
     } catch (error) {
-      toast.error(getErrorMessage(error));
+      showError(error);
     }
   });
 

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { saveComposition } from '../../db/compositionRepository';
 import { updateComposition } from '../../db/compositions/updateComposition';
-import { useErrorMessage } from '../../hooks/useErrorMessage';
+import { useErrorToast } from '../../hooks/useErrorToast';
 import { useStoreMutation } from '../../hooks/useStoreMutation';
 import { useToast } from '../../hooks/useToast';
 import { useUnsavedChangesGuard } from '../../hooks/useUnsavedChangesGuard';
@@ -25,7 +25,7 @@ export function useEditorActions(editor, isUnsavedDraft) {
   const { t } = useTranslation('compositions');
   const navigation = useNavigation();
   const toast = useToast();
-  const getErrorMessage = useErrorMessage('compositions');
+  const showError = useErrorToast('compositions');
   const leaveScreen = useUnsavedChangesGuard(isDirty);
   const saving = useStoreMutation(id ? updateComposition : saveComposition);
   const deleteWithUndo = useDeleteComposition();
@@ -40,7 +40,7 @@ export function useEditorActions(editor, isUnsavedDraft) {
       toast.success(t('editor.saved', { name: composition.name }));
       leaveScreen();
     } catch (error) {
-      toast.error(getErrorMessage(error));
+      showError(error);
     }
   }
 

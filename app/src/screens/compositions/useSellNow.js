@@ -5,7 +5,7 @@ import { useServices } from '../../context/ServicesContext';
 import { deleteRecords } from '../../db/recordStore/saveRecords';
 import { createSale } from '../../db/saleRepository';
 import { roundMoney } from '../../domain/rounding';
-import { useErrorMessage } from '../../hooks/useErrorMessage';
+import { useErrorToast } from '../../hooks/useErrorToast';
 import { useFormat } from '../../hooks/useFormat';
 import { useStoreMutation } from '../../hooks/useStoreMutation';
 import { useToast } from '../../hooks/useToast';
@@ -21,8 +21,7 @@ export function useSellNow() {
   const { haptics } = useServices();
   const format = useFormat();
   const toast = useToast();
-  const getErrorMessage = useErrorMessage('compositions');
-  const showError = (error) => toast.error(getErrorMessage(error));
+  const showError = useErrorToast('compositions');
   const creation = useStoreMutation(createSale);
   const deletion = useStoreMutation((db, id) => deleteRecords(db, 'sale', [id]));
 

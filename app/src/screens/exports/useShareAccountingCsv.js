@@ -5,9 +5,8 @@ import { useStore } from '../../context/StoreContext';
 import { loadAccountingEntries } from '../../db/exports/accountingRepository';
 import { renderAccountingCsv } from '../../documents/renderAccountingCsv';
 import { getAccountCodes } from '../../domain/journal';
-import { useErrorMessage } from '../../hooks/useErrorMessage';
+import { useErrorToast } from '../../hooks/useErrorToast';
 import { useFormat } from '../../hooks/useFormat';
-import { useToast } from '../../hooks/useToast';
 
 /** Returns `shareCsv({ range, form, dialect })`, which shows its own failure. */
 export function useShareAccountingCsv() {
@@ -16,8 +15,7 @@ export function useShareAccountingCsv() {
   const accountCodes = getAccountCodes(useSettings());
   const store = useStore();
   const format = useFormat();
-  const toast = useToast();
-  const getErrorMessage = useErrorMessage('exports');
+  const showError = useErrorToast('exports');
 
   return async function shareCsv({ range, form, dialect }) {
     try {
@@ -29,7 +27,7 @@ export function useShareAccountingCsv() {
       });
       await sharing.shareFile({ uri, mimeType: 'text/csv', title });
     } catch (error) {
-      toast.error(getErrorMessage(error));
+      showError(error);
     }
   };
 }

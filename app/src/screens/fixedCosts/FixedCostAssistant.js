@@ -13,9 +13,8 @@ import {
   ValueRow,
 } from '../../components';
 import { FIXED_COST_PRESETS } from '../../domain/fixedCostPresets';
-import { useErrorMessage } from '../../hooks/useErrorMessage';
+import { useErrorToast } from '../../hooks/useErrorToast';
 import { useFormat } from '../../hooks/useFormat';
-import { useToast } from '../../hooks/useToast';
 import { useUnsavedChangesGuard } from '../../hooks/useUnsavedChangesGuard';
 import { useSteps } from '../setup/useSteps';
 import { AmountFields } from './AmountFields';
@@ -29,8 +28,7 @@ export function FixedCostAssistant({ fixedCosts }) {
   const { t } = useTranslation('fixedCosts');
   const format = useFormat();
   const navigation = useNavigation();
-  const toast = useToast();
-  const getErrorMessage = useErrorMessage('fixedCosts');
+  const showError = useErrorToast('fixedCosts');
   const { stepIndex, isFirstStep, isLastStep, goBack, goForward } = useSteps(STEP_COUNT);
   const { presetKey } = FIXED_COST_PRESETS[stepIndex];
   const form = useAssistantForm(fixedCosts, presetKey);
@@ -51,7 +49,7 @@ export function FixedCostAssistant({ fixedCosts }) {
       await form.saveStep();
       advanceStep();
     } catch (error) {
-      toast.error(getErrorMessage(error));
+      showError(error);
     }
   });
 

@@ -6,10 +6,9 @@ import { Banner, Button, Screen, TextField, ValueRow } from '../../components';
 import { saveFixedCost } from '../../db/fixedCostRepository';
 import { sumFixedCosts } from '../../domain/fixedCosts';
 import { pickChangedFields } from '../../domain/pickChangedFields';
-import { useErrorMessage } from '../../hooks/useErrorMessage';
+import { useErrorToast } from '../../hooks/useErrorToast';
 import { useFormat } from '../../hooks/useFormat';
 import { useStoreMutation } from '../../hooks/useStoreMutation';
-import { useToast } from '../../hooks/useToast';
 import { useUnsavedChangesGuard } from '../../hooks/useUnsavedChangesGuard';
 import { AmountFields } from './AmountFields';
 import { useFixedCostDeletion } from './useFixedCostDeletion';
@@ -18,8 +17,7 @@ import { useFixedCostDeletion } from './useFixedCostDeletion';
 export function FixedCostForm({ title, fixedCost }) {
   const { t } = useTranslation('fixedCosts');
   const format = useFormat();
-  const toast = useToast();
-  const getErrorMessage = useErrorMessage('fixedCosts');
+  const showError = useErrorToast('fixedCosts');
   const { id, deleted, label, amount, frequency } = fixedCost;
   const { control, formState, handleSubmit, setFocus } = useForm({
     defaultValues: { label, amount, frequency },
@@ -36,7 +34,7 @@ export function FixedCostForm({ title, fixedCost }) {
       if (formState.isDirty) await mutation.mutateAsync({ id, ...changes });
       leaveScreen();
     } catch (error) {
-      toast.error(getErrorMessage(error));
+      showError(error);
     }
   }
 

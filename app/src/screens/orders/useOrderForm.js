@@ -10,7 +10,7 @@ import {
 import { loadOrderForm } from '../../db/orders/loadOrderForm';
 import { saveOrderEdits } from '../../db/orders/orderEdits';
 import { markOrderSent, undoOrderSent } from '../../db/orders/sendOrder';
-import { useErrorMessage } from '../../hooks/useErrorMessage';
+import { useErrorToast } from '../../hooks/useErrorToast';
 import { useStoreMutation } from '../../hooks/useStoreMutation';
 import { useStoreQuery } from '../../hooks/useStoreQuery';
 import { useToast } from '../../hooks/useToast';
@@ -22,7 +22,7 @@ const queryKey = ['orderForm'];
 export function useOrderForm() {
   const { t } = useTranslation('orders');
   const toast = useToast();
-  const getErrorMessage = useErrorMessage('orders');
+  const showError = useErrorToast('orders');
   const writeWithUndo = useUndoableWrite('orders');
   const queryClient = useQueryClient();
   const query = useStoreQuery(queryKey, loadOrderForm);
@@ -36,7 +36,7 @@ export function useOrderForm() {
         edits: { ...form.edits, [edit.key]: edit },
       }));
     },
-    onError: (error) => toast.error(getErrorMessage(error)),
+    onError: showError,
   });
 
   function setPackCount({ key, isAdded }, packCount) {

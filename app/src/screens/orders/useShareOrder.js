@@ -3,9 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { useDialog } from '../../context/DialogContext';
 import { useServices } from '../../context/ServicesContext';
 import { renderOrderSheet } from '../../documents/renderOrderSheet';
-import { useErrorMessage } from '../../hooks/useErrorMessage';
+import { useErrorToast } from '../../hooks/useErrorToast';
 import { useSharePdf } from '../../hooks/useSharePdf';
-import { useToast } from '../../hooks/useToast';
 import { useOrderMessage } from './useOrderMessage';
 
 /** Returns `shareOrder({supplier, lines, date?}, extraActions?)`, which opens the format menu. */
@@ -13,8 +12,7 @@ export function useShareOrder(contactDetails) {
   const { t } = useTranslation('orders');
   const { sharing } = useServices();
   const { showActions } = useDialog();
-  const toast = useToast();
-  const getErrorMessage = useErrorMessage('orders');
+  const showError = useErrorToast('orders');
   const buildMessage = useOrderMessage(contactDetails);
   const sharePdf = useSharePdf('orders');
 
@@ -23,7 +21,7 @@ export function useShareOrder(contactDetails) {
     try {
       await sharing.shareText({ text, title: subject });
     } catch (error) {
-      toast.error(getErrorMessage(error));
+      showError(error);
     }
   }
 

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useStore } from '../../context/StoreContext';
 import { confirmPurchase } from '../../db/purchases/confirmPurchase';
 import { loadPriceImpact } from '../../db/purchases/priceImpact';
-import { useErrorMessage } from '../../hooks/useErrorMessage';
+import { useErrorToast } from '../../hooks/useErrorToast';
 import { useToast } from '../../hooks/useToast';
 import { usePurchaseQuestions } from './usePurchaseQuestions';
 
@@ -20,7 +20,7 @@ export function useConfirmPurchase(leaveScreen) {
   const navigation = useNavigation();
   const store = useStore();
   const toast = useToast();
-  const getErrorMessage = useErrorMessage('purchases');
+  const showError = useErrorToast('purchases');
   const askQuestions = usePurchaseQuestions();
 
   function writePurchase(changes, writeMore) {
@@ -44,7 +44,7 @@ export function useConfirmPurchase(leaveScreen) {
       );
       return purchase;
     } catch (error) {
-      toast.error(getErrorMessage(error));
+      showError(error);
       return null;
     }
   };

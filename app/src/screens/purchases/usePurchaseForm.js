@@ -6,7 +6,7 @@ import { useStore } from '../../context/StoreContext';
 import { savePurchaseWithImage } from '../../db/purchases/confirmPurchase';
 import { findReceivableOrder } from '../../db/purchases/purchaseLookups';
 import { assertLinesPriced, getPurchaseChanges, toPurchaseDraft } from '../../domain/purchaseDraft';
-import { useErrorMessage } from '../../hooks/useErrorMessage';
+import { useErrorToast } from '../../hooks/useErrorToast';
 import { useToast } from '../../hooks/useToast';
 import { useUnsavedChangesGuard } from '../../hooks/useUnsavedChangesGuard';
 import { useConfirmPurchase } from './useConfirmPurchase';
@@ -16,7 +16,7 @@ export function usePurchaseForm(loadedPurchase, getItem) {
   const { t } = useTranslation('purchases');
   const store = useStore();
   const toast = useToast();
-  const getErrorMessage = useErrorMessage('purchases');
+  const showError = useErrorToast('purchases');
   const [purchase] = useState(loadedPurchase);
   const { control, formState, handleSubmit, setValue } = useForm({
     defaultValues: toPurchaseDraft(purchase),
@@ -35,7 +35,7 @@ export function usePurchaseForm(loadedPurchase, getItem) {
         const order = await store.read((db) => findReceivableOrder(db, orderLookup));
         await saveChanges(getPurchaseChanges(purchase, values, order?.id ?? null));
       } catch (error) {
-        toast.error(getErrorMessage(error));
+        showError(error);
       }
     });
   }

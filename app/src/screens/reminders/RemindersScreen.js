@@ -1,8 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { AppText, Banner, QueryView, Screen } from '../../components';
 import { useServices } from '../../context/ServicesContext';
-import { useErrorMessage } from '../../hooks/useErrorMessage';
-import { useToast } from '../../hooks/useToast';
+import { useErrorToast } from '../../hooks/useErrorToast';
 import { ReminderCard } from './ReminderCard';
 import { useNotificationPermission } from './useNotificationPermission';
 import { useReminderPrefs } from './useReminderPrefs';
@@ -12,8 +11,7 @@ const ICONS_BY_REMINDER = { lowStock: 'leaf-outline', mondayImport: 'download-ou
 export function RemindersScreen() {
   const { t } = useTranslation('reminders');
   const { systemSettings } = useServices();
-  const toast = useToast();
-  const getErrorMessage = useErrorMessage('reminders');
+  const showError = useErrorToast('reminders');
   const { query, savePrefs } = useReminderPrefs();
   const { permission, requestPermission } = useNotificationPermission();
   const isAnyOn = query.data?.lowStockOn || query.data?.mondayImportOn;
@@ -24,7 +22,7 @@ export function RemindersScreen() {
       if (needsPermission) await requestPermission();
       await savePrefs(changes);
     } catch (error) {
-      toast.error(getErrorMessage(error));
+      showError(error);
     }
   }
 

@@ -1,9 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { ListRow } from '../../components';
 import { useDialog } from '../../context/DialogContext';
-import { useErrorMessage } from '../../hooks/useErrorMessage';
+import { useErrorToast } from '../../hooks/useErrorToast';
 import { useLanguage } from '../../hooks/useLanguage';
-import { useToast } from '../../hooks/useToast';
 
 // Not translated, so that a user can find their language from the other one.
 const LANGUAGE_NAMES = { en: 'English', fr: 'Français' };
@@ -12,8 +11,7 @@ export function LanguageRow() {
   const { t } = useTranslation('settings');
   const { language, setLanguage } = useLanguage();
   const { choose } = useDialog();
-  const toast = useToast();
-  const getErrorMessage = useErrorMessage();
+  const showError = useErrorToast();
 
   async function chooseLanguage() {
     const options = Object.entries(LANGUAGE_NAMES).map(([value, label]) => ({
@@ -23,7 +21,7 @@ export function LanguageRow() {
     }));
     const chosenLanguage = await choose({ title: t('language'), options });
     if (!chosenLanguage) return;
-    await setLanguage(chosenLanguage).catch((error) => toast.error(getErrorMessage(error)));
+    await setLanguage(chosenLanguage).catch(showError);
   }
 
   return (

@@ -5,9 +5,8 @@ import { getCountry } from '../../constants/countries';
 import { useServices } from '../../context/ServicesContext';
 import { saveSetup } from '../../db/settingsRepository';
 import { createSettingsDraft, toSettings } from '../../domain/settingsDraft';
-import { useErrorMessage } from '../../hooks/useErrorMessage';
+import { useErrorToast } from '../../hooks/useErrorToast';
 import { useStoreMutation } from '../../hooks/useStoreMutation';
-import { useToast } from '../../hooks/useToast';
 import { useSignOut } from '../account/useSignOut';
 import { SettingsFormProvider } from './fields/SettingsFormProvider';
 import { SETUP_STEPS } from './setupSteps';
@@ -18,8 +17,7 @@ import { useSteps } from './useSteps';
 export function SetupScreen() {
   const { t } = useTranslation('setup');
   const { locale } = useServices();
-  const toast = useToast();
-  const getErrorMessage = useErrorMessage('setup');
+  const showError = useErrorToast('setup');
   const signOut = useSignOut();
   const saveMutation = useStoreMutation(saveSetup);
   const form = useForm({
@@ -32,7 +30,7 @@ export function SetupScreen() {
     try {
       await saveMutation.mutateAsync({ shopName: shopName.trim(), settings: toSettings(draft) });
     } catch (error) {
-      toast.error(getErrorMessage(error));
+      showError(error);
     }
   }
 

@@ -1,17 +1,15 @@
 import { useForm } from 'react-hook-form';
 
 import { saveSupplier } from '../../db/supplierRepository';
-import { useErrorMessage } from '../../hooks/useErrorMessage';
+import { useErrorToast } from '../../hooks/useErrorToast';
 import { useStoreMutation } from '../../hooks/useStoreMutation';
-import { useToast } from '../../hooks/useToast';
 
 /**
  * `useForm` for a supplier, with `submitForm(onSaved)`. With an `id`, only changed fields are saved.
  * @param {{id?: string, name?: string, contact?: string | null, email?: string | null}} supplier
  */
 export function useSupplierForm({ id, name = '', contact, email }) {
-  const toast = useToast();
-  const getErrorMessage = useErrorMessage('suppliers');
+  const showError = useErrorToast('suppliers');
   const form = useForm({ defaultValues: { name, contact: contact ?? '', email: email ?? '' } });
   const { defaultValues, isDirty } = form.formState;
   const mutation = useStoreMutation(saveSupplier);
@@ -30,7 +28,7 @@ export function useSupplierForm({ id, name = '', contact, email }) {
       try {
         onSaved(await mutation.mutateAsync(getChanges(values)));
       } catch (error) {
-        toast.error(getErrorMessage(error));
+        showError(error);
       }
     })();
   }

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ListRow } from '../../components';
 import { useDialog } from '../../context/DialogContext';
 import { useSyncEngine } from '../../context/SyncContext';
-import { useErrorMessage } from '../../hooks/useErrorMessage';
+import { useErrorToast } from '../../hooks/useErrorToast';
 import { useFormat } from '../../hooks/useFormat';
 import { useToast } from '../../hooks/useToast';
 
@@ -31,7 +31,7 @@ export function RejectedRecordRow({ record }) {
   const syncEngine = useSyncEngine();
   const { confirm, showActions } = useDialog();
   const toast = useToast();
-  const getErrorMessage = useErrorMessage('sync');
+  const showError = useErrorToast('sync');
   const { type, id } = record;
   const typeLabel = t(`types.${type}`);
   const title = getRecordName(record.data) || typeLabel;
@@ -68,7 +68,7 @@ export function RejectedRecordRow({ record }) {
         onPress: discardRecord,
       },
     ].filter(Boolean);
-    showActions({ title, actions }).catch((error) => toast.error(getErrorMessage(error)));
+    showActions({ title, actions }).catch(showError);
   }
 
   return (

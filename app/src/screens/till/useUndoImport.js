@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useDialog } from '../../context/DialogContext';
 import { useStore } from '../../context/StoreContext';
 import { undoImport } from '../../db/till/importBatches';
-import { useErrorMessage } from '../../hooks/useErrorMessage';
+import { useErrorToast } from '../../hooks/useErrorToast';
 import { useToast } from '../../hooks/useToast';
 
 /**
@@ -15,7 +15,7 @@ export function useUndoImport(runTask) {
   const store = useStore();
   const toast = useToast();
   const { confirm } = useDialog();
-  const getErrorMessage = useErrorMessage('till');
+  const showError = useErrorToast('till');
 
   return async function confirmUndo({ id, saleCount }, onUndone) {
     const isConfirmed = await confirm({
@@ -30,6 +30,6 @@ export function useUndoImport(runTask) {
       await store.write((db) => undoImport(db, id, reportProgress));
       toast.success(t('undo.done'));
       onUndone?.();
-    }).catch((error) => toast.error(getErrorMessage(error)));
+    }).catch(showError);
   };
 }
