@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import { EmptyPicture } from '../../artwork/EmptyPicture';
 import { ItemPicture } from '../../artwork/ItemPicture';
 import { CardList, EmptyState, ListRow, QueryView, Screen } from '../../components';
@@ -13,17 +14,22 @@ export function SeasonalScreen({ navigation }) {
   const { t } = useTranslation('dashboard');
   const format = useFormat();
   const query = useShopOverview();
+  // Beside the badge, a name in large text would break mid-word.
+  const isBadgeBelow = useWindowDimensions().fontScale > 1;
 
   function renderItem({ id, name, shape, color, unit, price, unitCost, changePct }) {
     const costText = t(`seasonal.unitCost.${unit}`, { cost: format.unitPrice(unitCost) });
+    const badge = <SeasonalPriceBadge changePct={changePct} />;
     return (
       <ListRow
         leading={<ItemPicture shape={shape} color={color} />}
         title={name}
         subtitle={price && costText}
-        trailing={<SeasonalPriceBadge changePct={changePct} />}
+        trailing={!isBadgeBelow && badge}
         onPress={() => navigation.navigate('ItemDetail', { id })}
-      />
+      >
+        {isBadgeBelow && badge}
+      </ListRow>
     );
   }
 
