@@ -1,7 +1,7 @@
 import { saveRecord } from '../src/db/recordStore/saveRecords';
 import { addItem } from './shopBuilders';
 
-/** By default the item of acceptance check 6, which is suggested at 3 packs of 25 at 27.00. */
+/** By default the item of the `acceptance 6` test, which is suggested at 3 packs of 25 at 27.00. */
 export function addLowItem(store, fields) {
   const levels = { openingStock: 5, threshold: 20, targetLevel: 60 };
   return addItem(store, { ...levels, unitsPerPack: 25, packPrice: 27, ...fields });

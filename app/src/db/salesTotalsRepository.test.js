@@ -1,6 +1,7 @@
 import { createTestStore, TEST_SETTINGS } from '../../test/createTestStore';
 import { addComposition, addItem, addSale } from '../../test/shopBuilders';
 import { summarizeSales } from '../domain/salesSummary';
+import { saveItem } from './itemRepository';
 import { listDailyTotals } from './salesTotalsRepository';
 
 let store;
@@ -26,6 +27,16 @@ async function addLinkedSale() {
 test('the margin is sales before tax less material', async () => {
   await addLinkedSale();
   expect((await summarizeApril()).margin).toBeCloseTo(30);
+});
+
+test('a sale at 51 HT with a cost of 14 keeps a margin of 37 when the cost rises to 26', async () => {
+  const rose = await addItem(store, { packPrice: 14 });
+  const bouquet = await addComposition(store, { lines: [{ itemId: rose.id, qty: 10 }] });
+  await addSale(store, { compositionId: bouquet.id, totalTTC: 61.2 });
+
+  await store.write((db) => saveItem(db, { id: rose.id, packPrice: 26 }));
+
+  expect((await summarizeApril()).margin).toBeCloseTo(37);
 });
 
 test("an unlinked sale's cost is estimated from the linked ones", async () => {

@@ -3,7 +3,7 @@ import { evaluateEntitlements, NO_ENTITLEMENT } from './entitlement';
 const NOW = new Date(2027, 3, 10, 15).getTime();
 const DAY_MS = 24 * 60 * 60 * 1000;
 
-function evaluate(...fieldSets) {
+function evaluateFieldSets(...fieldSets) {
   const entitlements = fieldSets.map((fields) => ({ ...NO_ENTITLEMENT, premium: true, ...fields }));
   return evaluateEntitlements(entitlements, NOW);
 }
@@ -17,17 +17,17 @@ test.each([
   ['a revoked plan', [{ premium: false, expiresAt: NOW + 1 }], 'expired', false],
   ['premium with no end date', [{}], 'subscribed', true],
 ])('%s gives its status', (_name, fieldSets, status, isPremium) => {
-  expect(evaluate(...fieldSets)).toMatchObject({ status, isPremium });
+  expect(evaluateFieldSets(...fieldSets)).toMatchObject({ status, isPremium });
 });
 
 test('the latest end date among devices applies', () => {
-  const result = evaluate({ trialEndsAt: NOW + DAY_MS }, { expiresAt: NOW + 9 * DAY_MS });
+  const result = evaluateFieldSets({ trialEndsAt: NOW + DAY_MS }, { expiresAt: NOW + 9 * DAY_MS });
 
   expect(result).toMatchObject({ status: 'subscribed', remainingDayCount: 9 });
 });
 
 test('a lapsed device does not lock an account that another device pays for', () => {
-  expect(evaluate({ premium: false, expiresAt: NOW - 1 }, { expiresAt: NOW + 1 }).isPremium).toBe(
-    true,
-  );
+  expect(
+    evaluateFieldSets({ premium: false, expiresAt: NOW - 1 }, { expiresAt: NOW + 1 }).isPremium,
+  ).toBe(true);
 });

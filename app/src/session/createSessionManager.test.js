@@ -34,7 +34,7 @@ function waitForStatus(status) {
   });
 }
 
-async function relaunch() {
+async function relaunchApp() {
   await manager.close();
   manager = createSessionManager(services);
   await manager.restore();
@@ -54,13 +54,13 @@ describe('launch', () => {
     await saveShopName('Rose & Co');
     services.setOnline(false);
 
-    await relaunch();
+    await relaunchApp();
 
     expect(await getShopName()).toBe('Rose & Co');
   });
 
   test('remembers that the account was created on this device', async () => {
-    await relaunch();
+    await relaunchApp();
 
     expect(getShop().isCreatedOnDevice).toBe(true);
   });
@@ -69,7 +69,7 @@ describe('launch', () => {
     const error = new Error('disk I/O error');
     services.databases.open = () => Promise.reject(error);
 
-    await relaunch();
+    await relaunchApp();
 
     expect(manager.getState()).toMatchObject({ status: 'failed', error });
   });
@@ -173,7 +173,7 @@ describe('updateAccount', () => {
   test('persists across a launch', async () => {
     await manager.updateAccount({ ...manager.getState().account, isEmailVerified: true });
 
-    await relaunch();
+    await relaunchApp();
 
     expect(manager.getState().account.isEmailVerified).toBe(true);
   });

@@ -37,14 +37,14 @@ async function openSavedComposition(options) {
   return { ...app, readBlush: () => app.store.read((db) => getComposition(db, app.seeded.id)) };
 }
 
-async function press(name, role = 'button') {
+async function pressLastControl(name, role = 'button') {
   const [element] = (await screen.findAllByRole(role, { name })).slice(-1);
   await runAndSettle(() => {
     fireEvent.press(element);
   });
 }
 
-function type(label, text) {
+function typeInLastField(label, text) {
   return fireEvent.changeText(screen.getAllByLabelText(label).at(-1), text);
 }
 
@@ -59,10 +59,10 @@ function listSales(store) {
 test('acceptance 2: 10 stems at coefficient 3 and 20 % VAT cost 6.25, 18.75 HT, 22.50 TTC', async () => {
   await renderApp({ seed: addRose, route: { name: 'CompositionEditor' } });
 
-  await press('Add flowers or supplies');
-  await press(/^Rose/);
-  await type('quantity of Rose', '10');
-  await press('Done');
+  await pressLastControl('Add flowers or supplies');
+  await pressLastControl(/^Rose/);
+  await typeInLastField('quantity of Rose', '10');
+  await pressLastControl('Done');
 
   expect(getFigure('€6.25')).toBeVisible();
   expect(getFigure('€18.75')).toBeVisible();
@@ -71,11 +71,11 @@ test('acceptance 2: 10 stems at coefficient 3 and 20 % VAT cost 6.25, 18.75 HT, 
 
 test('acceptance 3: saving a composition inside itself is refused', async () => {
   const { readBlush } = await openSavedComposition();
-  await press('Add flowers or supplies');
-  await press(/^Blush/);
-  await press('Done');
+  await pressLastControl('Add flowers or supplies');
+  await pressLastControl(/^Blush/);
+  await pressLastControl('Done');
 
-  await press('Save');
+  await pressLastControl('Save');
 
   // The price panel shows the message, and the refusal repeats it in a toast.
   expect(screen.getAllByText(CYCLE_MESSAGE)).toHaveLength(2);
@@ -85,9 +85,9 @@ test('acceptance 3: saving a composition inside itself is refused', async () => 
 test('acceptance 12: Export PDF shares a PDF of the lines, costs and prices', async () => {
   const { services } = await openSavedComposition();
 
-  await press('More actions');
-  await press('Export PDF');
-  await press('Technical sheet');
+  await pressLastControl('More actions');
+  await pressLastControl('Export PDF');
+  await pressLastControl('Technical sheet');
 
   const [file] = services.sharing.sharedFiles;
   expect(file).toMatchObject({ name: 'Technical sheet - Blush.pdf', mimeType: 'application/pdf' });
@@ -100,9 +100,9 @@ test('exports on Letter paper in the United States', async () => {
   const { services } = await openSavedComposition({ settings: { country: 'US' } });
   const createPdf = jest.spyOn(services.printer, 'createPdf');
 
-  await press('More actions');
-  await press('Export PDF');
-  await press('Client sheet');
+  await pressLastControl('More actions');
+  await pressLastControl('Export PDF');
+  await pressLastControl('Client sheet');
 
   expect(createPdf).toHaveBeenCalledWith(expect.objectContaining({ paperSize: 'letter' }));
 });
@@ -110,7 +110,7 @@ test('exports on Letter paper in the United States', async () => {
 test('a composition without a name is not saved', async () => {
   const { store } = await openNewComposition();
 
-  await press('Save');
+  await pressLastControl('Save');
 
   expect(screen.getByText('Fill this in.')).toBeVisible();
   expect(await store.read(listPricedCompositions)).toEqual([]);
@@ -119,20 +119,20 @@ test('a composition without a name is not saved', async () => {
 test('an own price of 9.99 with tax shows 9.99 and is stored as unrounded HT', async () => {
   const { readBlush } = await openSavedComposition();
 
-  await press('Set my own price', 'switch');
-  await type('My price with VAT', '9,99');
+  await pressLastControl('Set my own price', 'switch');
+  await typeInLastField('My price with VAT', '9,99');
 
   expect(getFigure('€9.99')).toBeVisible();
   expect(screen.getByLabelText('My price before VAT')).toHaveDisplayValue('8.33');
-  await press('Save');
+  await pressLastControl('Save');
   expect((await readBlush()).priceOverrideHT).toBeCloseTo(8.325, 10);
 });
 
 test('switching the own price on leaves the calculated price unchanged', async () => {
   const { readBlush } = await openSavedComposition({ settings: { vatRate: 5.5 } });
 
-  await press('Set my own price', 'switch');
-  await press('Save');
+  await pressLastControl('Set my own price', 'switch');
+  await pressLastControl('Save');
 
   expect((await readBlush()).priceOverrideHT).toBeCloseTo(18.75, 10);
 });
@@ -154,8 +154,8 @@ test('an editor opened over another shows the stored values', async () => {
 test('an own price typed before tax sets the price with tax', async () => {
   await openSavedComposition();
 
-  await press('Set my own price', 'switch');
-  await type('My price before VAT', '30');
+  await pressLastControl('Set my own price', 'switch');
+  await typeInLastField('My price before VAT', '30');
 
   expect(screen.getByLabelText('My price with VAT')).toHaveDisplayValue('36.00');
 });
@@ -163,19 +163,19 @@ test('an own price typed before tax sets the price with tax', async () => {
 test('the standard tax rate is one tap away', async () => {
   await openSavedComposition({ settings: { vatRate: 10 } });
 
-  await press('20%');
+  await pressLastControl('20%');
 
   expect(getFigure('€22.50')).toBeVisible();
 });
 
 test('saving keeps a field that another phone changed meanwhile', async () => {
   const { store, seeded, readBlush } = await openSavedComposition();
-  await type('Name', 'Winter blush');
+  await typeInLastField('Name', 'Winter blush');
   await runAndSettle(() =>
     store.write((db) => updateComposition(db, { id: seeded.id, labourMinutes: 25 })),
   );
 
-  await press('Save');
+  await pressLastControl('Save');
 
   expect(await readBlush()).toMatchObject({ name: 'Winter blush', labourMinutes: 25 });
 });
@@ -183,9 +183,9 @@ test('saving keeps a field that another phone changed meanwhile', async () => {
 test('a missing price is set from its line', async () => {
   await openNewComposition({ packPrice: null });
 
-  await press(/No price yet/);
-  await type('Rose', '8');
-  await press('Save the price');
+  await pressLastControl(/No price yet/);
+  await typeInLastField('Rose', '8');
+  await pressLastControl('Save the price');
 
   expect(getFigure('€3.60')).toBeVisible();
 });
@@ -202,9 +202,9 @@ test('a deleted item is struck through and still costed', async () => {
 test('Duplicate saves a copy beside the original', async () => {
   const { store } = await openSavedComposition();
 
-  await press('More actions');
-  await press('Duplicate');
-  await press('Save');
+  await pressLastControl('More actions');
+  await pressLastControl('Duplicate');
+  await pressLastControl('Save');
 
   const compositions = await store.read(listPricedCompositions);
   expect(compositions.map(({ name }) => name)).toEqual(['Blush', 'Blush (copy)']);
@@ -212,8 +212,8 @@ test('Duplicate saves a copy beside the original', async () => {
 
 test('the picker gives its room to the list while a quantity is typed', async () => {
   await openNewComposition();
-  await press('Add flowers or supplies');
-  await press(/^Rose/);
+  await pressLastControl('Add flowers or supplies');
+  await pressLastControl(/^Rose/);
 
   await runAndSettle(() => {
     for (const event of ['keyboardWillShow', 'keyboardDidShow']) {
@@ -233,9 +233,9 @@ test('an unknown composition says that it cannot be found', async () => {
 
 test('leaving with changes asks first', async () => {
   await openSavedComposition();
-  await press('Increase quantity of Rose');
+  await pressLastControl('Increase quantity of Rose');
 
-  await press('Back');
+  await pressLastControl('Back');
 
   expect(screen.getByText('Leave without saving?')).toBeVisible();
 });
@@ -243,8 +243,8 @@ test('leaving with changes asks first', async () => {
 test('a budget shows what is left and how many more stems fit', async () => {
   await openSavedComposition();
 
-  await press('Design to a budget', 'switch');
-  await type('The customer wants to spend', '30');
+  await pressLastControl('Design to a budget', 'switch');
+  await typeInLastField('The customer wants to spend', '30');
 
   expect(screen.getByText('€7.50 left of €30.00')).toBeVisible();
   expect(screen.getByText('Room for 3 more')).toBeVisible();
@@ -253,9 +253,9 @@ test('a budget shows what is left and how many more stems fit', async () => {
 describe('Sell now', () => {
   test('records a sale with its cost and stock moves, and no composition', async () => {
     const { store, rose } = await openNewComposition();
-    await type('quantity of Rose', '10');
+    await typeInLastField('quantity of Rose', '10');
 
-    await press('Sell now');
+    await pressLastControl('Sell now');
 
     expect(await listSales(store)).toMatchObject([
       { rawName: 'Counter bouquet', compositionId: null, totalTTC: 22.5, materialCostHT: 6.25 },
@@ -266,21 +266,21 @@ describe('Sell now', () => {
 
   test('can charge the whole budget', async () => {
     const { store } = await openNewComposition();
-    await press('Design to a budget', 'switch');
-    await type('The customer wants to spend', '3');
+    await pressLastControl('Design to a budget', 'switch');
+    await typeInLastField('The customer wants to spend', '3');
 
-    await press('Sell now');
-    await press('€3.00');
+    await pressLastControl('Sell now');
+    await pressLastControl('€3.00');
 
     expect(await listSales(store)).toMatchObject([{ totalTTC: 3 }]);
   });
 
   test('Undo deletes the sale and reopens the bouquet', async () => {
     const { store } = await openNewComposition();
-    await type('quantity of Rose', '10');
-    await press('Sell now');
+    await typeInLastField('quantity of Rose', '10');
+    await pressLastControl('Sell now');
 
-    await press('Undo');
+    await pressLastControl('Undo');
 
     expect(await listSales(store)).toEqual([]);
     expect(await screen.findByLabelText('quantity of Rose')).toHaveDisplayValue('10');
@@ -289,9 +289,9 @@ describe('Sell now', () => {
 
 test('Sell now refuses a name that the server would reject', async () => {
   const { store } = await openNewComposition();
-  await type('Name', 'a'.repeat(201));
+  await typeInLastField('Name', 'a'.repeat(201));
 
-  await press('Sell now');
+  await pressLastControl('Sell now');
 
   expect(screen.getByText('Use at most 200 characters.')).toBeVisible();
   expect(await listSales(store)).toEqual([]);

@@ -2,6 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { TEST_TIME } from '../../../test/createTestStore';
 import { grantPremium } from '../../../test/grantPremium';
 import { renderApp, runAndSettle } from '../../../test/renderApp';
+import { pressControl } from '../../../test/screenActions';
 import { getPremiumStatus } from '../../db/premium/entitlementRepository';
 import { unavailableBilling } from '../../services/unavailableBilling';
 
@@ -12,16 +13,10 @@ function seedTrial(store) {
   return grantPremium(store, { trialEndsAt: TEST_TIME + 3 * DAY_MS, expiresAt: null });
 }
 
-async function pressButton(name) {
-  const button = await screen.findByRole('button', { name });
-  await fireEvent.press(button);
-  await runAndSettle(() => {});
-}
-
 test('starting the trial gives 14 days', async () => {
   await renderApp({ route: PAYWALL });
 
-  await pressButton('Start my 14-day free trial');
+  await pressControl('Start my 14-day free trial');
 
   expect(await screen.findByText(/^14 days left: your trial ends on 24 April/)).toBeOnTheScreen();
 });
@@ -30,7 +25,7 @@ test('the chosen plan is bought at the price that the store gave', async () => {
   await renderApp({ route: PAYWALL });
 
   await fireEvent.press(await screen.findByRole('radio', { name: /Monthly/ }));
-  await pressButton('Subscribe for €11.99 a month');
+  await pressControl('Subscribe for €11.99 a month');
 
   expect(await screen.findByText('Active until 10 May 2027.')).toBeOnTheScreen();
 });
@@ -39,7 +34,7 @@ test('a refusal shows an error and keeps the last known entitlement', async () =
   const { services } = await renderApp({ seed: seedTrial, route: PAYWALL });
   services.billing.setSimulation({ errorCode: 'billing_refused' });
 
-  await pressButton(/^Subscribe for/);
+  await pressControl(/^Subscribe for/);
 
   expect(await screen.findByText(/^The store declined/)).toBeOnTheScreen();
   expect(screen.getByText(/^3 days left/)).toBeOnTheScreen();
@@ -51,7 +46,7 @@ test('the other requests wait during a slow reply', async () => {
   const reply = Promise.withResolvers();
   services.billing.startTrial = () => reply.promise;
 
-  await pressButton('Start my 14-day free trial');
+  await pressControl('Start my 14-day free trial');
 
   expect(screen.getByRole('button', { name: /^Subscribe for/ })).toBeDisabled();
   expect(screen.getByRole('button', { name: 'Restore purchases' })).toBeDisabled();
@@ -62,7 +57,7 @@ test('Restore brings back the subscription of the store account', async () => {
   const { services } = await renderApp({ route: PAYWALL });
   services.billing.setEntitlement({ premium: true, expiresAt: TEST_TIME + DAY_MS });
 
-  await pressButton('Restore purchases');
+  await pressControl('Restore purchases');
 
   expect(await screen.findByText('Active until 11 April 2027.')).toBeOnTheScreen();
 });
@@ -70,7 +65,7 @@ test('Restore brings back the subscription of the store account', async () => {
 test('Restore says when the store account has no subscription', async () => {
   await renderApp({ route: PAYWALL });
 
-  await pressButton('Restore purchases');
+  await pressControl('Restore purchases');
 
   expect(await screen.findByText(/^No active subscription was found/)).toBeOnTheScreen();
 });
