@@ -1,4 +1,4 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { selectEntities } from '../src/db/recordStore/readRecords';
 import { createFakeTextReader, TWO_LINE_INVOICE } from './fakeTextReader';
@@ -35,11 +35,6 @@ export async function scanInvoice() {
   await pressControl('Take a photo');
   await pressControl('Read the invoice');
   await screen.findByText('Check the invoice');
-}
-
-/** Unlike `pressControl`, does not wait for the handler, which waits for the dialog's answer. */
-export async function openDialog(name) {
-  await userEvent.press(await screen.findByRole('button', { name }));
 }
 
 export function listStored({ store }, type) {

@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { runAndSettle, TEST_CREDENTIALS } from './renderApp';
 
 export function typeText(label, text) {
@@ -9,6 +9,11 @@ export function typeText(label, text) {
 export async function pressControl(name, role = 'button') {
   const control = await screen.findByRole(role, { name });
   await runAndSettle(() => fireEvent.press(control));
+}
+
+/** Unlike `pressControl`, does not wait for the handler, which waits for the dialog's answer. */
+export async function openDialog(name) {
+  await userEvent.press(await screen.findByRole('button', { name }));
 }
 
 export function waitForRoute({ navigation }, name) {

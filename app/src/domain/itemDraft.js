@@ -1,4 +1,5 @@
 // A draft is an item as its form holds it: null stands for an empty field.
+import { pickChangedFields } from './pickChangedFields';
 import { getUsualPackPrice } from './prices';
 import { removeNoise } from './rounding';
 
@@ -81,10 +82,11 @@ const DEPENDENT_FIELDS = {
 
 /** Returns the fields of `toItemInput(draft)` that differ from those of `initialDraft`. */
 export function getItemChanges(initialDraft, draft) {
-  const initialInput = toItemInput(initialDraft);
   const input = toItemInput(draft);
-  const changedNames = Object.keys(input)
-    .filter((name) => JSON.stringify(input[name]) !== JSON.stringify(initialInput[name]))
-    .flatMap((name) => [name, ...(DEPENDENT_FIELDS[name] ?? [])]);
+  const changes = pickChangedFields(toItemInput(initialDraft), input);
+  const changedNames = Object.keys(changes).flatMap((name) => [
+    name,
+    ...(DEPENDENT_FIELDS[name] ?? []),
+  ]);
   return Object.fromEntries(changedNames.map((name) => [name, input[name]]));
 }

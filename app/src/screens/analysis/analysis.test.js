@@ -1,6 +1,7 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { grantPremium } from '../../../test/grantPremium';
-import { renderApp, runAndSettle } from '../../../test/renderApp';
+import { renderApp } from '../../../test/renderApp';
+import { pressControl } from '../../../test/screenActions';
 import { addComposition, addItem, addSale, readItem } from '../../../test/shopBuilders';
 import { saveAdjustment } from '../../db/stockRepository';
 
@@ -23,11 +24,6 @@ function renderPremiumScreen(name) {
   return renderApp({ seed, route: { name } });
 }
 
-async function pressButton(name) {
-  await fireEvent.press(await screen.findByRole('button', { name }));
-  await runAndSettle(() => {});
-}
-
 test('a ranked composition shows its units sold, margin and margin rate', async () => {
   await renderPremiumScreen('Analysis');
 
@@ -39,7 +35,7 @@ test('the Paywall stands in for Analysis until the trial starts', async () => {
   await renderApp({ seed: seedShop, route: { name: 'Analysis' } });
   expect(screen.queryByText('8 sold')).toBeNull();
 
-  await pressButton('Start my 14-day free trial');
+  await pressControl('Start my 14-day free trial');
 
   expect(await screen.findByText('8 sold')).toBeOnTheScreen();
 });
@@ -47,16 +43,16 @@ test('the Paywall stands in for Analysis until the trial starts', async () => {
 test('one tap adopts the measured loss', async () => {
   const { store, seeded: rose } = await renderPremiumScreen('Waste');
 
-  await pressButton('Use 20% for Rose');
+  await pressControl('Use 20% for Rose');
 
   expect(await readItem(store, rose)).toMatchObject({ lossPct: 20, unitCost: 1.25 });
 });
 
 test('Undo restores the previous loss', async () => {
   const { store, seeded: rose } = await renderPremiumScreen('Waste');
-  await pressButton('Use 20% for Rose');
+  await pressControl('Use 20% for Rose');
 
-  await pressButton('Undo');
+  await pressControl('Undo');
 
   expect(await readItem(store, rose)).toMatchObject({ lossPct: 0 });
 });

@@ -2,8 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { CompositionPicture } from '../../artwork/CompositionPicture';
 import { listPictureItems } from '../../artwork/listPictureItems';
-import { BottomSheet, QueryView } from '../../components';
-import { PickerList } from '../../components/PickerList';
+import { BottomSheet, PickerList, QueryView } from '../../components';
 import { listPricedCompositions } from '../../db/compositionRepository';
 import { useFormat } from '../../hooks/useFormat';
 import { useStoreQuery } from '../../hooks/useStoreQuery';

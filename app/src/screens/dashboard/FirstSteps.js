@@ -2,9 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { ListRow, RowCard, SectionHeader } from '../../components';
 import { hideFirstSteps } from '../../db/dashboard/firstSteps';
-import { useErrorMessage } from '../../hooks/useErrorMessage';
+import { useErrorToast } from '../../hooks/useErrorToast';
 import { useStoreMutation } from '../../hooks/useStoreMutation';
-import { useToast } from '../../hooks/useToast';
 
 const STEP_DETAILS = {
   items: { icon: 'leaf', routeName: 'StarterCatalogue' },
@@ -17,11 +16,10 @@ const STEP_DETAILS = {
 export function FirstSteps({ steps, onHide }) {
   const { t } = useTranslation('dashboard');
   const navigation = useNavigation();
-  const toast = useToast();
-  const getErrorMessage = useErrorMessage();
+  const showError = useErrorToast();
   const hideMutation = useStoreMutation(hideFirstSteps, {
     onSuccess: () => onHide(),
-    onError: (error) => toast.error(getErrorMessage(error)),
+    onError: showError,
   });
   const doneCount = steps.filter((step) => step.isDone).length;
 

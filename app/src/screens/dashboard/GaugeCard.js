@@ -1,8 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { AppText, TextLink } from '../../components';
-import { HeroCard } from '../../components/HeroCard';
-import { HeroFooter } from '../../components/HeroFooter';
+import { AppText, HeroCard, HeroFooter, TextLink } from '../../components';
 import { useEntitlement } from '../../hooks/useEntitlement';
 import { GaugeDial } from './GaugeDial';
 import { GaugeFigures } from './GaugeFigures';

@@ -1,9 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { DaisyMark } from '../../artwork/DaisyMark';
-import { AppText, Row } from '../../components';
-import { HeroCard } from '../../components/HeroCard';
-import { HeroFooter } from '../../components/HeroFooter';
+import { AppText, HeroCard, HeroFooter, Row } from '../../components';
 import { Colors, Spacing } from '../../constants/theme';
 import { toDateString } from '../../domain/calendar';
 import { TRIAL_DAY_COUNT } from '../../domain/entitlement';

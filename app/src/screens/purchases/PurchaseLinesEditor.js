@@ -2,10 +2,10 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button, RowCard } from '../../components';
+import { useListEditor } from '../../hooks/useListEditor';
 import { AddLinesSheet } from './AddLinesSheet';
 import { PurchaseLineRow } from './PurchaseLineRow';
 import { PurchaseLineSheet } from './PurchaseLineSheet';
-import { useListEditor } from './useListEditor';
 
 /** `hasPriceChanges` compares each line with its item's current price. */
 export function PurchaseLinesEditor({ lines, onChange, getItem, supplierId, hasPriceChanges }) {

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
 import { Button, RowCard } from '../../components';
+import { useListEditor } from '../../hooks/useListEditor';
 import { SurchargeRow } from './SurchargeRow';
 import { SurchargeSheet } from './SurchargeSheet';
-import { useListEditor } from './useListEditor';
 
 /** A card that lists, adds, edits and removes `surcharges`. */
 export function SurchargesEditor({ surcharges, onChange }) {

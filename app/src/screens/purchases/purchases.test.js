@@ -1,6 +1,6 @@
-import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { renderApp, runAndSettle } from '../../../test/renderApp';
-import { pressControl, typeText, waitForRoute } from '../../../test/screenActions';
+import { openDialog, pressControl, typeText, waitForRoute } from '../../../test/screenActions';
 import {
   addComposition,
   addItem,
@@ -46,11 +46,6 @@ function seedPurchase(fields) {
 async function seedOrder(store, { rose, supplierId }) {
   const lines = [{ itemId: rose.id, qty: 75 }];
   return { orderId: (await store.write((db) => saveSentOrder(db, { supplierId, lines }))).id };
-}
-
-/** Unlike `pressControl`, it does not await the handler, which is pending while a dialog is open. */
-async function openDialog(name) {
-  await userEvent.press(await screen.findByRole('button', { name }));
 }
 
 async function openNewLine() {

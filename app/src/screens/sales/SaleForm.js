@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Button, Screen } from '../../components';
 import { saveSaleEntry } from '../../db/sales/saveSaleEntry';
 import { getSaleChanges, toSaleFields } from '../../domain/saleDraft';
-import { useErrorMessage } from '../../hooks/useErrorMessage';
+import { useErrorToast } from '../../hooks/useErrorToast';
 import { useStoreMutation } from '../../hooks/useStoreMutation';
 import { useToast } from '../../hooks/useToast';
 import { useUnsavedChangesGuard } from '../../hooks/useUnsavedChangesGuard';
@@ -20,7 +20,7 @@ import { useSaleRecording } from './useSaleRecording';
 export function SaleForm({ title, sale, composition, today }) {
   const { t } = useTranslation('sales');
   const toast = useToast();
-  const getErrorMessage = useErrorMessage('sales');
+  const showError = useErrorToast('sales');
   const form = useSaleForm({ sale, composition, today });
   const { isDirty, defaultValues } = form.formState;
   const isRefund = useWatch({ control: form.control, name: 'isRefund' });
@@ -40,7 +40,7 @@ export function SaleForm({ title, sale, composition, today }) {
       toast.success(t('saved'));
       leaveScreen();
     } catch (error) {
-      toast.error(getErrorMessage(error));
+      showError(error);
     }
   }
 

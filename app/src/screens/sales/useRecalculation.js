@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useDialog } from '../../context/DialogContext';
 import { useStore } from '../../context/StoreContext';
 import { previewRecalculation, recalculateCosts } from '../../db/sales/recalculateCosts';
-import { useErrorMessage } from '../../hooks/useErrorMessage';
+import { useErrorToast } from '../../hooks/useErrorToast';
 import { useFormat } from '../../hooks/useFormat';
 import { useStoreMutation } from '../../hooks/useStoreMutation';
 import { useToast } from '../../hooks/useToast';
@@ -13,7 +13,7 @@ export function useRecalculation() {
   const { t } = useTranslation('sales');
   const format = useFormat();
   const toast = useToast();
-  const getErrorMessage = useErrorMessage('sales');
+  const showError = useErrorToast('sales');
   const { confirm } = useDialog();
   const store = useStore();
   const recalculation = useStoreMutation(recalculateCosts);
@@ -42,7 +42,7 @@ export function useRecalculation() {
         toast.success(t('recalculate.done', { count: changedCount }));
       }
     } catch (error) {
-      toast.error(getErrorMessage(error));
+      showError(error);
     }
   };
 }

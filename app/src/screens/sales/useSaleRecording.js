@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useServices } from '../../context/ServicesContext';
 import { deleteSale, saveSaleEntry } from '../../db/sales/saveSaleEntry';
 import { isRefund } from '../../domain/saleKinds';
-import { useErrorMessage } from '../../hooks/useErrorMessage';
+import { useErrorToast } from '../../hooks/useErrorToast';
 import { useFormat } from '../../hooks/useFormat';
 import { useStoreMutation } from '../../hooks/useStoreMutation';
 import { useToast } from '../../hooks/useToast';
@@ -17,7 +17,7 @@ export function useSaleRecording() {
   const { t } = useTranslation('sales');
   const format = useFormat();
   const toast = useToast();
-  const getErrorMessage = useErrorMessage('sales');
+  const showError = useErrorToast('sales');
   const { haptics } = useServices();
   const creation = useStoreMutation(saveSaleEntry);
   const deletion = useStoreMutation(deleteSale);
@@ -28,7 +28,7 @@ export function useSaleRecording() {
       await deletion.mutateAsync(sale.id);
       toast.success(t('undone'));
     } catch (error) {
-      toast.error(getErrorMessage(error));
+      showError(error);
     }
   }
 
@@ -43,7 +43,7 @@ export function useSaleRecording() {
       });
       return true;
     } catch (error) {
-      toast.error(getErrorMessage(error));
+      showError(error);
       return false;
     }
   }

@@ -2,14 +2,8 @@ import { screen } from '@testing-library/react-native';
 
 import { layOutFragments, TWO_LINE_INVOICE } from '../../../test/fakeTextReader';
 import { renderApp, runAndSettle } from '../../../test/renderApp';
-import {
-  confirmScan,
-  openDialog,
-  PHOTO,
-  renderInvoiceScan,
-  scanInvoice,
-} from '../../../test/scanActions';
-import { pressControl, waitForRoute } from '../../../test/screenActions';
+import { confirmScan, PHOTO, renderInvoiceScan, scanInvoice } from '../../../test/scanActions';
+import { openDialog, pressControl, waitForRoute } from '../../../test/screenActions';
 import { readItem } from '../../../test/shopBuilders';
 import { listImageUploads } from '../../db/imageUploadRepository';
 import { AppError } from '../../domain/AppError';

@@ -1,14 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
 import { layOutFragments } from '../../../test/fakeTextReader';
-import {
-  confirmScan,
-  listStored,
-  openDialog,
-  renderInvoiceScan,
-  scanInvoice,
-} from '../../../test/scanActions';
-import { pressControl, typeText } from '../../../test/screenActions';
+import { confirmScan, listStored, renderInvoiceScan, scanInvoice } from '../../../test/scanActions';
+import { openDialog, pressControl, typeText } from '../../../test/screenActions';
 import { addPurchase, readItem } from '../../../test/shopBuilders';
 import { saveSentOrder } from '../../db/orderRepository';
 

@@ -4,12 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { Button, Columns, ListRow, RowCard, SectionHeader } from '../../components';
 import { capitalize } from '../../formatting/capitalize';
 import { useFormat } from '../../hooks/useFormat';
+import { useListEditor } from '../../hooks/useListEditor';
 import { removeSpreadTax } from '../../importers/invoice/review/totals';
 import { AddLinesSheet } from '../purchases/AddLinesSheet';
 import { PurchaseLineRow } from '../purchases/PurchaseLineRow';
 import { SurchargeRow } from '../purchases/SurchargeRow';
 import { SurchargeSheet } from '../purchases/SurchargeSheet';
-import { useListEditor } from '../purchases/useListEditor';
 import { useLineLabels } from './useLineLabels';
 
 /** The `entries` that need no answer, the surcharges, and the buttons that add either. */

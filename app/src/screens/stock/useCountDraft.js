@@ -5,25 +5,21 @@ import { useDialog } from '../../context/DialogContext';
 import { useStore } from '../../context/StoreContext';
 import { saveCountDraft } from '../../db/stock/stockCount';
 import { setCountEntry } from '../../domain/countDraft';
-import { useErrorMessage } from '../../hooks/useErrorMessage';
+import { useErrorToast } from '../../hooks/useErrorToast';
 import { useFormat } from '../../hooks/useFormat';
-import { useToast } from '../../hooks/useToast';
 
 /** Holds a CountDraft and stores each change, so that it outlives the screen and the process. */
 export function useCountDraft(initialDraft) {
   const { t } = useTranslation('stock');
   const store = useStore();
   const format = useFormat();
-  const toast = useToast();
-  const getErrorMessage = useErrorMessage('stock');
+  const showError = useErrorToast('stock');
   const { confirm } = useDialog();
   const [draft, setDraft] = useState(initialDraft);
 
   function replaceDraft(nextDraft) {
     setDraft(nextDraft);
-    store
-      .write((db) => saveCountDraft(db, nextDraft))
-      .catch((error) => toast.error(getErrorMessage(error)));
+    store.write((db) => saveCountDraft(db, nextDraft)).catch(showError);
   }
 
   function setText(item, text) {

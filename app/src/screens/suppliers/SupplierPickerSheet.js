@@ -1,8 +1,13 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { BottomSheet, IconTile, QueryView, waitForSheetDismissal } from '../../components';
-import { PickerList } from '../../components/PickerList';
+import {
+  BottomSheet,
+  IconTile,
+  PickerList,
+  QueryView,
+  waitForSheetDismissal,
+} from '../../components';
 import { listSuppliers } from '../../db/supplierRepository';
 import { useStoreQuery } from '../../hooks/useStoreQuery';
 import { NewSupplierSheet } from './NewSupplierSheet';
