@@ -190,3 +190,9 @@ describe('bad input', () => {
     );
   });
 });
+
+test.each(['Netäpayer', 'TotalTTC'])('reads totals whose labels lost their spaces: %s', (label) => {
+  const invoice = parseRows([...TABLE, 'TotalHT    34,00', `${label}    37,40`]);
+
+  expect(invoice).toMatchObject({ totalHT: 34, totalTTC: 37.4 });
+});

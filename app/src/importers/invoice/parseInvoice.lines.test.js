@@ -122,6 +122,45 @@ describe('packaging in columns', () => {
     expect(lines).toMatchObject([{ quantity: 3, priceUnit: 'pack', unitsPerPack: 20 }]);
   });
 
+  test.each([
+    [
+      'below',
+      'Item         Stems per   Qty   Bunch   Amount',
+      '                 bunch         price',
+    ],
+    [
+      'above',
+      '             Stems per         Bunch',
+      'Item             bunch   Qty   price   Amount',
+    ],
+  ])('reads headings that wrap onto the row %s', (_, ...headerRows) => {
+    const { lines } = parseRows(...headerRows, 'Rose Naomi          10     2    9.75    19.50');
+
+    expect(lines).toMatchObject([{ quantity: 2, priceUnit: 'pack', unitsPerPack: 10 }]);
+  });
+
+  test.each(['Stiele je Bund', 'Stk./Bund', 'Bunch size', 'Stem count'])(
+    'reads the pack size under "%s"',
+    (heading) => {
+      const { lines } = parseRows(
+        `Item         ${heading.padStart(14)}   Qty   Price   Amount`,
+        'Rose Naomi               50     2   21.00    42.00',
+      );
+
+      expect(lines).toMatchObject([{ quantity: 2, priceUnit: 'pack', unitsPerPack: 50 }]);
+    },
+  );
+
+  test('takes "Stems" for the pack size when it is not a multiple of the bunches', () => {
+    const { lines } = parseRows(
+      'Item         Bunches   Stems   Price   Amount',
+      'Rose Naomi         3      20   17.00    51.00',
+      'Tulip Verona       2      50   21.00    42.00',
+    );
+
+    expect(lines.map((line) => line.unitsPerPack)).toEqual([20, 50]);
+  });
+
   test('counts bunches in boxes as packs', () => {
     const { lines } = parseRows(
       'Item         Boxes   Bunches/Box   Price   Amount',
@@ -142,6 +181,16 @@ describe('descriptions', () => {
     );
 
     expect(lines.map((line) => line.description)).toEqual(['Rose Naomi', 'Tulipe Verona']);
+  });
+
+  test('does not take a name under the header for wrapped headings', () => {
+    const { lines } = parseRows(
+      'Item           Origin   Qty   Price   Amount',
+      'Rose Naomi     Kenya',
+      '                         40    0.85    34.00',
+    );
+
+    expect(lines).toMatchObject([{ description: 'Rose Naomi' }]);
   });
 
   test('omits the position and the article code', () => {
@@ -198,6 +247,12 @@ describe('charges', () => {
 
     expect(lines).toHaveLength(2);
     expect(charges).toMatchObject([{ totalHT }]);
+  });
+
+  test('does not take the tax rate of a charge for its amount', () => {
+    const freight = 'Transport                                    14,50    20,00';
+
+    expect(parseRows(HEADER, TULIP, PEONY, freight).charges).toMatchObject([{ totalHT: 14.5 }]);
   });
 
   test('applies a discount row to the line above it', () => {

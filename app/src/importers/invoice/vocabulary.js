@@ -33,10 +33,12 @@ export const CURRENCY = /^([€$£¥]|EUR|GBP|USD|CHF|CAD|AUD)$/;
 export const MEASURE = /^(cm|mm|m|g|gr|kg|ml)\b/;
 export const MULTIPLICATION_SIGN = /^[x×*@]$/;
 
+// OCR can drop the spaces of a label, as in "TotalHT".
 export const TOTAL_LABEL = matchAnyWord(`
   tota[l1i] totaux subtotal subtotaal totaal [a-z]*summe [a-z]*betrag gesamt warenwert netto brutto
   a_payer a_regler net_h\\.?t montant_h\\.?t montant_t\\.?t\\.?c to_pay amount_due balance_due
-  net_amount ^nett?$ base_h\\.?t net_t\\.?t\\.?c goods merchandise te_betalen zu_zahlen`);
+  net_amount ^nett?$ base_h\\.?t net_t\\.?t\\.?c goods merchandise te_betalen zu_zahlen
+  total(?:ht|ttc) net_?a_?payer`);
 export const TAX_LABEL = matchAnyWord(`
   t\\.?v\\.?a v\\.?a\\.?t tax taxes gst hst tps tvq mwst ust umsatzsteuer mehrwertsteuer btw`);
 export const INCLUDED_TAX_LABEL = matchAnyWord(`

@@ -4,10 +4,11 @@ import { findAdjacentCell } from '../layout/geometry';
 import { isSameAmount } from '../table/listSolutions';
 import { INCLUDED_TAX_LABEL, matchAnyWord, TAX_LABEL, TOTAL_LABEL } from '../vocabulary';
 
-const WITH_TAX = matchAnyWord('t\\.?t\\.?c tvac incl? inkl including brutto a_payer a_regler due');
+const WITH_TAX = matchAnyWord(`
+  t\\.?t\\.?c totalttc tvac incl? inkl including brutto a_payer a_regler due`);
 const BEFORE_TAX = matchAnyWord(`
   h\\.?t htva nett hors excl? exkl excluding before net netto[a-z]* sub-?_?tota+l sous zwischensumme warenwert
-  goods merchandise`);
+  goods merchandise totalht`);
 const TAX_BASE = matchAnyWord('base no nr number id reg idnr');
 
 function classifyLabel(key) {

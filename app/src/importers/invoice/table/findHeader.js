@@ -1,8 +1,10 @@
-import { findBest } from '../layout/geometry';
+import { findBest, findOverlapping } from '../layout/geometry';
 import { joinTokens } from '../layout/splitIntoCells';
-import { matchAnyWord, TAX_LABEL } from '../vocabulary';
+import { findUnit, matchAnyWord, TAX_LABEL } from '../vocabulary';
 
 const MINIMUM_ROLE_COUNT = 2;
+// In text heights.
+const MAXIMUM_LINE_PITCH = 2.3;
 
 // The first pattern that matches a heading gives its role.
 const PATTERN_BY_ROLE = {
@@ -16,8 +18,9 @@ const PATTERN_BY_ROLE = {
   price: matchAnyWord(`
     prix p\\.?_?u puht price rate cost [a-z-]*preis [a-z]*prijs tarif ^each$ ^per_[a-z]+`),
   packSize: matchAnyWord(`
-    cond conditionnement colisage pcb contenu content cont inhalt inhoud ape vpe ^ve$ pack_size
-    ^pack$ (?:tiges|stems|st|stiele|units|qte|qty)_?(?:/|per|par|pro)_?[a-z]+`),
+    cond conditionnement colisage pcb contenu content cont inhalt inhoud ape vpe ^ve$ ^pack$
+    (?:pack|bunch|wrap|box)_(?:size|qty) stem_count bottelage bund(?:inhalt|gro[a-z]+)
+    (?:tiges?|tg|stems?|stk?|stuck|stiele|pcs|units|qte|qty)\\.?_?(?:/|per|par|pro|je)_?[a-z]+`),
   quantity: matchAnyWord(`
     qte qt quantite nb nombre qty quantity menge anzahl aantal colli colis tiges stems stiele
     bottes bunches wraps packs boxes livre shipped`),
@@ -28,7 +31,7 @@ const PATTERN_BY_ROLE = {
   length: matchAnyWord('long longueur lg length lange lengte cm s1'),
 };
 const TOTAL_PRICE = /\b(ext[a-z]*\.?|total|line) (price|cost)|prix total|ges[a-z]*\W*preis/;
-const LINKING_WORD = /^(per|par|pro|de|du|of|\/|x|total|net|ext\.?|code|nb|unit)$/;
+const LINKING_WORD = /^(per|par|pro|je|de|du|of|\/|x|total|net|ext\.?|code|nb|unit)$/;
 const ROLES = Object.keys(PATTERN_BY_ROLE);
 
 function findRole(key) {
@@ -65,6 +68,36 @@ function countRoles(headings) {
   return new Set(headings.map((heading) => heading.role).filter(Boolean)).size;
 }
 
+function isHeadingPart(cell, headings) {
+  const heading = findOverlapping(headings, cell);
+  // Other text in the first or the description column is a section title or a product's name.
+  const canHoldName = heading === headings[0] || heading?.role === 'description';
+  return canHoldName
+    ? cell.tokens.some(({ key }) => findUnit(key)) || findRole(cell.key) !== null
+    : heading !== null;
+}
+
+/** Tells whether `row` holds the rest of headings that wrap, such as "Stems per" over "bunch". */
+function isHeaderContinuation(row, header) {
+  if (!row || /\d/.test(row.key)) return false;
+  const isAdjacent = Math.abs(row.y - header.row.y) < MAXIMUM_LINE_PITCH * header.row.height;
+  return isAdjacent && row.cells.every((cell) => isHeadingPart(cell, header.headings));
+}
+
+function joinWrappedHeadings(rows, header) {
+  const [upperParts, lowerParts] = [rows[header.index - 1], rows[header.index + 1]].map((row) =>
+    isHeaderContinuation(row, header) ? listHeadings(row) : [],
+  );
+  const headings = header.headings.map((heading) => {
+    const key = [...upperParts, heading, ...lowerParts]
+      .filter((part) => part === heading || findOverlapping(header.headings, part) === heading)
+      .map((part) => part.key)
+      .join(' ');
+    return { ...heading, key, role: findRole(key) ?? heading.role };
+  });
+  return { index: header.index + (lowerParts.length > 0 ? 1 : 0), headings };
+}
+
 /**
  * Finds the row that names the table's columns, among the rows above `endIndex`.
  *
@@ -77,7 +110,6 @@ export function findHeader(rows, endIndex) {
     .map((row, index) => ({ row, index, headings: listHeadings(row) }))
     .filter(({ row }) => !row.tokens.some((token) => token.number?.hasDecimals))
     .filter(({ headings }) => countRoles(headings) >= MINIMUM_ROLE_COUNT);
-  return (
-    findBest(candidates, ({ headings }) => countRoles(headings)) ?? { index: -1, headings: [] }
-  );
+  const header = findBest(candidates, ({ headings }) => countRoles(headings));
+  return header ? joinWrappedHeadings(rows, header) : { index: -1, headings: [] };
 }

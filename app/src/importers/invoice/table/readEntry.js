@@ -24,10 +24,10 @@ function addStatus(solution) {
   return { ...solution, status: isRepaired ? 'repaired' : 'exact', alternatives: [] };
 }
 
-/** Reads a charge or a discount printed as a label and an amount, wherever the amount stands. */
-function readLabelledAmount(row) {
+/** Reads a charge or a discount: a label, and the amount in `totalColumn` or else the last one. */
+function readLabelledAmount(row, totalColumn = null) {
   const amounts = row.tokens.filter(({ number }) => number?.hasDecimals && !number.isPercent);
-  const total = amounts[amounts.length - 1];
+  const total = amounts.find((token) => isInColumn(token, totalColumn)) ?? amounts.pop();
   const isCharge = CHARGE_LABEL.test(row.key) || DISCOUNT_LABEL.test(row.key);
   if (!total || !isCharge || total.previous?.previous?.previous) return null;
   if (row.tokens.filter(isNameWord).length > MAXIMUM_CHARGE_WORD_COUNT) return null;
@@ -65,7 +65,7 @@ export function readEntry({ row, solutions, isSummary }, table) {
   if (isSummary) return { row, description: [] };
   const solution = chooseSolution(solutions, table);
   if (solution) return createEntry(row, addStatus(solution), table);
-  const charge = readLabelledAmount(row);
+  const charge = readLabelledAmount(row, table.columns.total);
   return charge ? createEntry(row, charge) : createEntry(row, repairRow(row, table), table);
 }
 

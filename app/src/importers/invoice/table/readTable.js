@@ -8,6 +8,7 @@ import { learnColumns } from './learnColumns';
 import { listSolutions } from './listSolutions';
 import { isNameWord } from './readDescription';
 import { readEntry, readEntryBelowTable } from './readEntry';
+import { refineHeadings } from './refineHeadings';
 
 const SUMMARY_LABELS = [TOTAL_LABEL, TAX_LABEL, CARRY_OVER_LABEL, PAYMENT_LABEL];
 const NO_TABLE = { columns: {}, headings: [] };
@@ -60,11 +61,18 @@ export function readTable(pageRows, hasCents) {
   const rows = joinSplitRows(pageRows, hasCents);
   const candidates = solveRows(rows, hasCents);
   const { headings, start, end } = locateTable(rows, candidates);
-  const solved = candidates.slice(start, end).filter(({ isSolved }) => isSolved);
-  const firstPass = solved.map(({ solutions }) =>
-    chooseSolution(solutions, { ...NO_TABLE, headings }),
+  const firstPass = candidates
+    .slice(start, end)
+    .filter(({ isSolved }) => isSolved)
+    .map(({ row, solutions }) => ({
+      row,
+      solution: chooseSolution(solutions, { ...NO_TABLE, headings }),
+    }))
+    .filter(({ solution }) => solution);
+  const columns = learnColumns(
+    firstPass.map(({ solution }) => solution),
+    headings,
   );
-  const columns = learnColumns(firstPass.filter(Boolean), headings);
   const isReceipt = !columns.price || rows.some((row) => row.factorRow);
   const table = { columns, headings, hasCents, isReceipt };
 
@@ -77,7 +85,7 @@ export function readTable(pageRows, hasCents) {
 
   return {
     entries: entries.filter(isUsable),
-    headings,
+    headings: refineHeadings(headings, firstPass),
     rowsAbove: rows.slice(0, start + 1),
     rowsBelow: rows.slice(end),
   };
