@@ -1,5 +1,6 @@
 import { createSpellingCorrector } from './createSpellingCorrector';
 import { createTermReader } from './createTermReader';
+import { isProductForm } from './dictionary';
 
 const WEIGHT_BY_KIND = { plant: 1, word: 1, color: 0.6, size: 0.4, common: 0.3, number: 0.15 };
 const SHORT_WORD_WEIGHT = 0.15;
@@ -64,6 +65,18 @@ function listUnshared(terms, otherTerms) {
   return terms.filter((term) => !otherTerms.some(({ id }) => id === term.id));
 }
 
+function isDistinctiveWord(term) {
+  return term?.kind === 'word' && getWeight(term) === 1;
+}
+
+/** A word before the name of a variety can name another one: "Candy Avalanche". */
+function extendsVariety(queryTerms, queryOnly) {
+  return queryOnly.filter(isDistinctiveWord).some((term) => {
+    const nextTerm = queryTerms[queryTerms.indexOf(term) + 1];
+    return isDistinctiveWord(nextTerm) && !queryOnly.includes(nextTerm);
+  });
+}
+
 function compareTerms(queryTerms, candidateTerms) {
   const queryOnly = listUnshared(queryTerms, candidateTerms);
   const candidateOnly = listUnshared(candidateTerms, queryTerms);
@@ -72,9 +85,9 @@ function compareTerms(queryTerms, candidateTerms) {
     (kind) => hasKind(queryOnly, kind) && hasKind(candidateOnly, kind),
   ).reduce((product, kind) => product * CONFLICT_FACTOR_BY_KIND[kind], 1);
   // "Red Naomi" needs no "Rose" to be certain, but "Rose" needs "Naomi".
-  const lacksWord = candidateOnly.some((term) => term.kind === 'word' && getWeight(term) === 1);
-  const addsForm = queryOnly.some((term) => term.id === 'spray');
-  return { factor, isComplete: factor === 1 && !lacksWord && !addsForm };
+  const lacksWord = candidateOnly.some(isDistinctiveWord);
+  const isVariant = queryOnly.some(isProductForm) || extendsVariety(queryTerms, queryOnly);
+  return { factor, isComplete: factor === 1 && !lacksWord && !isVariant };
 }
 
 function getVerdict([best, runnerUp]) {

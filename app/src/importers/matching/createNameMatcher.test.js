@@ -61,9 +61,17 @@ test.each([
   ['only the colour of a variety differs', ['Rose Red Naomi'], 'Rose White Naomi'],
   ['the variety is a pink form of a white one', ['Rose Avalanche'], 'Rosa Sweet Avalanche'],
   ['only one is a spray', ['Rose rouge'], 'Spray rose red'],
+  ['only one is dried', ['Eucalyptus cinerea'], 'Eucalyptus cinerea séché'],
+  ['only one is preserved', ['Rose Red Naomi'], 'Rose Red Naomi stabilisée'],
+  ['only one is in a pot', ['Orchidée phalaenopsis'], 'Orchidée Phalaenopsis 2 tiges pot'],
+  ['a word extends the name of the variety', ['Rose Avalanche'], 'Rosa Candy Avalanche 60cm'],
   ['the size differs', ['Bouquet rond M'], 'Bouquet rond L'],
 ])('is not confident when %s', (_, names, name) => {
   expect(matchAmong(names, name).verdict).not.toBe('confident');
+});
+
+test.each(['Gerbera mini', 'GE MI KIMSEY'])('takes "%s" for a germini', (name) => {
+  expect(matchAmong(['Gerbera', 'Germini'], name).name).toBe('Germini');
 });
 
 test('knows the colour of a common rose', () => {

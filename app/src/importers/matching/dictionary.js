@@ -25,8 +25,21 @@ xl
 xxl
 `;
 
-const WORDS = `
+// Each of these makes another product of the same plant, at another price.
+const FORMS = `
 spray branchue branchu tros tr verzweigt
+mini
+dried dry sec seche sechee getrocknet gedroogd
+preserved stabilise stabilisee eternelle stabilisiert konserviert
+artificial artificiel artificielle silk kunstlich
+tinted dyed painted teinte teintee gefarbt geverfd
+pot potted topf
+plant plante pflanze
+bulb bulbe zwiebel
+petal petale blutenblatter
+`;
+
+const WORDS = `
 double dbl gefullt dubbel
 bouquet bqt bouq strauss boeket
 composition compo arrangement gesteck
@@ -79,10 +92,17 @@ export const TERM_BY_WORD = new Map([
   ...listEntries(PLANT_NAMES, 'plant'),
   ...listEntries(COLORS, 'color'),
   ...listEntries(SIZES, 'size'),
+  ...listEntries(FORMS, 'word'),
   ...listEntries(WORDS, 'word'),
   ...listEntries(COMMON_WORDS, 'common'),
   ...listEntries(NOISE, 'noise'),
 ]);
+
+const FORM_IDS = new Set(listEntries(FORMS, 'word').map(([, term]) => term.id));
+
+export function isProductForm(term) {
+  return FORM_IDS.has(term.id);
+}
 
 export function isPlantName(word) {
   return TERM_BY_WORD.get(word)?.kind === 'plant';

@@ -3,7 +3,7 @@
 export const PLANT_NAMES = `
 rose rosa rosen roos rozen rosier
 tulipa tulip tulipe tulpe tulpen tulp
-paeonia peony peonie pivoine pfingstrose pioen pioenroos pioenen
+paeonia peony peonie pivoine pfingstrose pfingstrosen pioen pioenroos pioenen
 ranunculus renoncule ranunkel ranonkel
 eustoma lisianthus lisi lisy
 dianthus carnation oeillet illet nelke nelken anjer
@@ -12,7 +12,7 @@ santini
 hydrangea hortensia hortensie
 lilium lily lilie lys lis lilien lelie
 gerbera
-germini
+germini gerbera_mini mini_gerbera ge_mi
 gypsophila gypsophile gypso gyps gyp schleierkraut gipskruid baby_breath
 helianthus sunflower tournesol sonnenblume zonnebloem
 hippeastrum amaryllis
@@ -21,7 +21,7 @@ matthiola stock giroflee levkoje violier
 antirrhinum snapdragon muflier lowenmaul leeuwenbek gueule_loup
 lathyrus sweet_pea poi_senteur wicke duftwicke
 delphinium larkspur pied_alouette rittersporn ridderspoor dauphinelle
-alstroemeria alstromere alstromerie alstro inkalilie
+alstroemeria alstromere alstromerie alstro inkalilie lys_inca
 freesia freesie
 anemone anemoon
 dahlia dahlie
