@@ -27,6 +27,10 @@ export const browserImageStore = {
     return blob && URL.createObjectURL(blob);
   },
   getFormPart: readBlob,
+  async removePage(pageKey) {
+    const cache = await caches.open(getCacheName(pageKey.accountId));
+    await cache.delete(getPagePath(pageKey));
+  },
   async removeAccountImages(accountId) {
     await caches.delete(getCacheName(accountId));
   },

@@ -25,6 +25,9 @@ export function createFakeImageStore() {
       const bytes = pages.get(serializeKey(pageKey));
       return bytes ? new Blob([bytes], { type: 'image/jpeg' }) : null;
     },
+    async removePage(pageKey) {
+      pages.delete(serializeKey(pageKey));
+    },
     async removeAccountImages(accountId) {
       for (const key of pages.keys()) if (key.startsWith(`${accountId}/`)) pages.delete(key);
     },

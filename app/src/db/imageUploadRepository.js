@@ -1,6 +1,7 @@
 import { getLocalValue, setLocalValue } from './localValues';
 
 const QUEUE_KEY = 'imageUploads';
+const UNATTACHED_KEY = 'unattachedImages';
 
 /** @typedef {{scanImagePath: string, scanPageCount: number}} ScanImage The fields of a purchase. */
 
@@ -13,6 +14,22 @@ async function listOtherImageUploads(db, scanImagePath) {
   return (await listImageUploads(db)).filter((upload) => upload.scanImagePath !== scanImagePath);
 }
 
+/** @returns {Promise<ScanImage[]>} The images on this device that no saved purchase references. */
+export async function listUnattachedImages(db) {
+  return (await getLocalValue(db, UNATTACHED_KEY)) ?? [];
+}
+
+/** @param {ScanImage} scanImage */
+export async function markImageUnattached(db, scanImage) {
+  await setLocalValue(db, UNATTACHED_KEY, [...(await listUnattachedImages(db)), scanImage]);
+}
+
+export async function unmarkImageUnattached(db, { scanImagePath }) {
+  const images = await listUnattachedImages(db);
+  const otherImages = images.filter((image) => image.scanImagePath !== scanImagePath);
+  await setLocalValue(db, UNATTACHED_KEY, otherImages);
+}
+
 /**
  * Call it in the transaction that saves the purchase.
  * @param {ScanImage} scanImage
@@ -20,6 +37,7 @@ async function listOtherImageUploads(db, scanImagePath) {
 export async function enqueueImageUpload(db, { scanImagePath, scanPageCount }) {
   const otherUploads = await listOtherImageUploads(db, scanImagePath);
   await setLocalValue(db, QUEUE_KEY, [...otherUploads, { scanImagePath, scanPageCount }]);
+  await unmarkImageUnattached(db, { scanImagePath });
 }
 
 export async function dequeueImageUpload(db, { scanImagePath }) {

@@ -44,6 +44,11 @@ export const imageStore = {
     return file.exists ? { uri: file.uri, name: file.name, type: 'image/jpeg' } : null;
   },
 
+  async removePage(pageKey) {
+    const file = getPageFile(pageKey);
+    if (file.exists) file.delete();
+  },
+
   async removeAccountImages(accountId) {
     const directory = getAccountDirectory(accountId);
     if (directory.exists) directory.delete();

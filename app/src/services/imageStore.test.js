@@ -35,6 +35,15 @@ test('a reduced copy leaves the cache and becomes a file part with a content typ
   });
 });
 
+test('a removed page has no URI', async () => {
+  const pageKey = createPageKey('abandoned');
+  await imageStore.saveBytes(pageKey, BYTES);
+
+  await imageStore.removePage(pageKey);
+
+  expect(await imageStore.getUri(pageKey)).toBeNull();
+});
+
 test("removing an account's images keeps those of another account", async () => {
   const [removedKey, keptKey] = [createPageKey('removed'), createPageKey('kept')];
   await imageStore.saveBytes(removedKey, BYTES);

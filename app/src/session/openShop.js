@@ -33,6 +33,8 @@ export async function openShop({ services, session, isNewAccount, onUnauthorized
     getToken,
     onUnauthorized,
   });
+  // A failure must not block the shop from opening, and the next launch retries.
+  await syncEngine.images.removeUnattachedImages().catch(() => {});
   await syncEngine.start();
   const stopAutomaticLinking = startAutomaticLinking({ store, syncEngine });
 

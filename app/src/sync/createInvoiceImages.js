@@ -1,4 +1,10 @@
-import { dequeueImageUpload, listImageUploads } from '../db/imageUploadRepository';
+import {
+  dequeueImageUpload,
+  listImageUploads,
+  listUnattachedImages,
+  markImageUnattached,
+  unmarkImageUnattached,
+} from '../db/imageUploadRepository';
 import { AppError } from '../domain/AppError';
 
 /** @typedef {import('../db/imageUploadRepository').ScanImage} ScanImage */
@@ -37,10 +43,23 @@ export function createInvoiceImages({ accountId, store, apiClient, services }) {
      */
     async savePages(sourceUris) {
       const imageId = createId();
+      const scanImage = { scanImagePath: `/media/${imageId}`, scanPageCount: sourceUris.length };
+      await store.write((db) => markImageUnattached(db, scanImage));
       for (const [index, sourceUri] of sourceUris.entries()) {
         await imageStore.saveReducedCopy({ accountId, imageId, page: index + 1 }, sourceUri);
       }
-      return { scanImagePath: `/media/${imageId}`, scanPageCount: sourceUris.length };
+      return scanImage;
+    },
+
+    /** Removes the pages of abandoned scans. Call it only while no purchase form can be open. */
+    async removeUnattachedImages() {
+      for (const scanImage of await store.read(listUnattachedImages)) {
+        const imageId = parseImageId(scanImage.scanImagePath);
+        for (let page = 1; page <= scanImage.scanPageCount; page += 1) {
+          await imageStore.removePage({ accountId, imageId, page });
+        }
+        await store.write((db) => unmarkImageUnattached(db, scanImage));
+      }
     },
 
     /**

@@ -61,6 +61,10 @@ export function createSyncEngine(dependencies) {
      */
     discardRejectedRecord: (key) => session.discardRejectedRecord(key),
 
-    images: { savePages: images.savePages, getPageUri: images.getPageUri },
+    images: {
+      savePages: images.savePages,
+      getPageUri: images.getPageUri,
+      removeUnattachedImages: images.removeUnattachedImages,
+    },
   };
 }

@@ -42,6 +42,25 @@ test('another device shows each page of a scanned invoice', async () => {
   expect(await getPageUri(otherDevice, path, 2)).toBe(await getPageUri(device, path, 2));
 });
 
+test('removeUnattachedImages removes the pages of an abandoned scan', async () => {
+  const device = await shop.startDevice();
+  const { scanImagePath } = await device.engine.images.savePages(['file:///page1.jpg']);
+
+  await device.engine.images.removeUnattachedImages();
+
+  await expect(getPageUri(device, scanImagePath)).rejects.toMatchObject({ code: 'not_found' });
+});
+
+test('removeUnattachedImages keeps the pages of a purchase that is not uploaded yet', async () => {
+  const device = await shop.startDevice();
+  device.network.setOnline(false);
+  const path = await saveScannedPurchase(device);
+
+  await device.engine.images.removeUnattachedImages();
+
+  expect(await getPageUri(device, path)).toMatch(/^data:image/);
+});
+
 test('a downloaded page stays available offline', async () => {
   const path = await saveScannedPurchase(await shop.startDevice());
   const otherDevice = await shop.startDevice();
