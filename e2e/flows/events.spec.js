@@ -75,6 +75,7 @@ test('a florist quotes a wedding, orders its flowers and marks it done', async (
   expect(await readAmount(page.getByTestId('currentMargin'))).toBeLessThan(quotedMargin);
 
   await pressButton(page, t('events:transitions.book.action'));
+  await pressButton(page, t('events:transitions.book.confirm'));
   await orderFlowers(page, t);
   await goBack(page, t, 4);
   await openTab(page, t, 'Home');

@@ -80,6 +80,15 @@ describe('the event screen', () => {
     expect(app.services.printer.printedDocuments[0].html).toContain('Valid until');
   });
 
+  test('a quote is not booked before the florist confirms', async () => {
+    const app = await renderWedding('EventDetail', { status: 'quoted' });
+
+    await openDialog('Mark as booked');
+    await pressControl('Not now');
+
+    expect(await readWedding(app)).toMatchObject({ status: 'quoted' });
+  });
+
   test('shows the quoted margin beside today’s', async () => {
     const { store, seeded } = await renderWedding('EventDetail', { status: 'quoted' });
 

@@ -14,11 +14,14 @@ import { useStoreMutation } from '../../hooks/useStoreMutation';
 import { useToast } from '../../hooks/useToast';
 import { useUndoableWrite } from '../../hooks/useUndoableWrite';
 
-/** The status that each transition leads to, and whether it asks first. */
+/**
+ * The status that each transition leads to, and whether it asks first. `book` asks because its
+ * button replaces that of `quote`, so a double tap would run both.
+ */
 const TRANSITIONS = {
   quote: { status: 'quoted' },
   quoteAndShare: { status: 'quoted', needsConfirmation: true },
-  book: { status: 'booked' },
+  book: { status: 'booked', needsConfirmation: true },
   complete: { status: 'done', needsConfirmation: true },
   reopen: { status: 'booked', needsConfirmation: true },
   unbook: { status: 'quoted' },
