@@ -46,11 +46,12 @@ function listShopLines({ items, orderedQuantities, edits }) {
   });
 }
 
+/** The key includes the draft's `qty`, so that an edit never overrides a later change of the event. */
 function listEventLines({ drafts, edits }, itemsById) {
   return drafts.flatMap(({ id, event, lines }) =>
     attachItems(mergeOrderLines(lines), itemsById).map(({ item, qty }) =>
       createLine(
-        { key: `${id}/${item.id}`, item, draft: { id, event, qty } },
+        { key: `${id}/${item.id}/${qty}`, item, draft: { id, event, qty } },
         countWholePacks(qty, item.unitsPerPack),
         edits,
       ),

@@ -8,6 +8,9 @@ import {
   listSavedRecords,
 } from '../../../test/eventBuilders';
 import { addComposition, addItem } from '../../../test/shopBuilders';
+import { buildSupplierGroups } from '../../domain/orderForm';
+import { loadOrderForm } from '../orders/loadOrderForm';
+import { saveOrderEdits } from '../orders/orderEdits';
 import { deleteEvent, restoreEvent } from './eventRepository';
 import { addEventToOrder, loadShoppingList } from './eventShoppingList';
 
@@ -113,4 +116,27 @@ test('undoing the deletion brings the draft back', async () => {
   const deletion = await store.write((db) => deleteEvent(db, wedding.event.id));
   await store.write((db) => restoreEvent(db, deletion));
   expect(await getOrderState()).toBe('added');
+});
+
+describe('a quantity edited on the Order form', () => {
+  async function readFormLine() {
+    const [group] = buildSupplierGroups(await store.read(loadOrderForm));
+    return group.formLines[0];
+  }
+
+  beforeEach(async () => {
+    const line = await readFormLine();
+    await store.write((db) => saveOrderEdits(db, [{ ...line, packCount: 5 }]));
+  });
+
+  test('is kept while the event needs the same quantity', async () => {
+    await addToOrder();
+    expect((await readFormLine()).packCount).toBe(5);
+  });
+
+  test('is replaced when the event needs another quantity', async () => {
+    await setTableCount(24);
+    await addToOrder();
+    expect((await readFormLine()).packCount).toBe(7);
+  });
 });
