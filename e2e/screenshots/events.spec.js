@@ -54,6 +54,10 @@ test('a booked wedding', async ({ openDevice, t, capture }) => {
   await pressButton(page, t('events:order.notAdded.action'));
   await waitForText(t('events:order.added.message'));
   await capture('shopping-added');
+  await pressButton(page, t('events:order.added.action'));
+  await waitForText(/Camille/);
+  await capture('order-form');
+  await pressButton(page, t('common:actions.back'));
   await pressButton(page, t('common:actions.back'));
 
   await pressButton(page, t('common:actions.edit'));

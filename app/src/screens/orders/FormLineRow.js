@@ -18,16 +18,13 @@ export function FormLineRow({ line, onChange, onRemove }) {
   const isRemovable = line.isAdded || Boolean(event);
 
   const quantity = qty > 0 ? format.quantity(qty, item.unit) : t('line.skipped');
-  const subtitle = event
-    ? t('line.eventSummary', { quantity, date: format.shortDate(event.date) })
-    : t('line.summary', { quantity, stock: format.number(item.stockQty) });
 
   return (
     <ListRow
       leading={<ItemPicture shape={item.shape} color={item.color} />}
       title={item.name}
       titleTone={qty > 0 ? 'default' : 'muted'}
-      subtitle={subtitle}
+      subtitle={t('line.summary', { quantity, stock: format.number(item.stockQty) })}
       onPress={() => navigation.navigate('ItemDetail', { id: item.id })}
       control={
         <Stepper
@@ -44,9 +41,6 @@ export function FormLineRow({ line, onChange, onRemove }) {
         />
       }
     >
-      {event && (
-        <Badge tone="primary" icon="calendar-outline" label={event.name} style={styles.badge} />
-      )}
       {orderedQty > 0 && (
         <Badge
           tone="good"

@@ -5,6 +5,7 @@ import { CardList, ListRow } from '../../components';
 import { buildSupplierGroups, countLowItems } from '../../domain/orderForm';
 import { ItemPickerSheet } from '../catalogue/ItemPickerSheet';
 import { SupplierPickerSheet } from '../suppliers/SupplierPickerSheet';
+import { EventHeader } from './EventHeader';
 import { FormLineRow } from './FormLineRow';
 import { FormSummary } from './FormSummary';
 import { NothingToOrder } from './NothingToOrder';
@@ -16,7 +17,12 @@ import { SupplierHeader } from './SupplierHeader';
 const ADD_ITEM_ENTRY = { id: 'addItem' };
 
 function buildGroupSection(group) {
-  const lineEntries = group.formLines.map((line) => ({ id: line.key, group, line }));
+  const lineEntries = group.formLines.flatMap((line, index, lines) => {
+    const lineEntry = { id: line.key, group, line };
+    const event = line.draft?.event;
+    const isFirstEventLine = event && event !== lines[index - 1]?.draft?.event;
+    return isFirstEventLine ? [{ id: `event/${line.key}`, event }, lineEntry] : [lineEntry];
+  });
   return { key: group.supplier?.id ?? 'none', items: [{ id: 'header', group }, ...lineEntries] };
 }
 
@@ -35,7 +41,7 @@ export function OrderForm({ form, actions }) {
   const lowCounts = countLowItems(form);
   const hasLines = groups.length > 0;
 
-  function renderEntry({ id, order, group, line }) {
+  function renderEntry({ id, order, event, group, line }) {
     if (id === ADD_ITEM_ENTRY.id) {
       return (
         <ListRow
@@ -49,6 +55,7 @@ export function OrderForm({ form, actions }) {
       );
     }
     if (order) return <OrderRow order={order} />;
+    if (event) return <EventHeader event={event} />;
     if (!line) {
       return (
         <SupplierHeader group={group} onChoose={() => setSheet({ type: 'supplier', group })} />
