@@ -87,7 +87,8 @@ function compareTerms(queryTerms, candidateTerms) {
   // "Red Naomi" needs no "Rose" to be certain, but "Rose" needs "Naomi".
   const lacksWord = candidateOnly.some(isDistinctiveWord);
   const isVariant = queryOnly.some(isProductForm) || extendsVariety(queryTerms, queryOnly);
-  return { factor, isComplete: factor === 1 && !lacksWord && !isVariant };
+  const isComplete = factor === 1 && !lacksWord && !isVariant;
+  return { factor, isComplete, lacksPlant: hasKind(queryOnly, 'plant') };
 }
 
 function getVerdict([best, runnerUp]) {
@@ -116,11 +117,11 @@ export function createNameMatcher(candidates) {
     const queryTerms = removeRepeats(readTerms(name, correctTerm));
     const ranked = buildShortlist(queryTerms, catalogue)
       .map(({ candidateIndex, score }) => {
-        const { factor, isComplete } = compareTerms(queryTerms, termLists[candidateIndex]);
-        return { candidate: candidates[candidateIndex], score: score * factor, isComplete };
+        const { factor, ...flags } = compareTerms(queryTerms, termLists[candidateIndex]);
+        return { candidate: candidates[candidateIndex], score: score * factor, ...flags };
       })
       .filter(({ score }) => score >= MINIMUM_SCORE)
-      .sort((a, b) => b.score - a.score);
+      .sort((a, b) => b.score - a.score || a.lacksPlant - b.lacksPlant);
     return {
       verdict: getVerdict(ranked),
       matches: ranked.slice(0, MATCH_COUNT).map(({ candidate, score }) => ({ candidate, score })),

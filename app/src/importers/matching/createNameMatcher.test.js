@@ -74,6 +74,10 @@ test.each(['Gerbera mini', 'GE MI KIMSEY'])('takes "%s" for a germini', (name) =
   expect(matchAmong(['Gerbera', 'Germini'], name).name).toBe('Germini');
 });
 
+test('breaks a tie in favour of the candidate that names the plant', () => {
+  expect(matchAmong(['Bouquet de mariée', 'Matin mimosa'], 'BQT MIMOSA').name).toBe('Matin mimosa');
+});
+
 test('knows the colour of a common rose', () => {
   expect(matchAmong(['Red rose', 'White rose'], 'Rose Vendela 50cm').name).toBe('White rose');
 });
