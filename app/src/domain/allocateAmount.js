@@ -14,7 +14,7 @@ export function roundCumulatively(amounts, decimals = 2) {
 /** Splits `amount` in proportion to `weights`, into rounded shares that add up to it exactly. */
 export function allocateAmount(amount, weights, decimals = 2) {
   const totalWeight = sumBy(weights, (weight) => weight);
-  if (totalWeight === 0) return weights.map(() => 0);
+  if (amount === 0 || totalWeight === 0) return weights.map(() => 0);
   const exactShares = weights.map((weight) => (amount * weight) / totalWeight);
   return roundCumulatively(exactShares, decimals);
 }

@@ -1,27 +1,9 @@
-import { roundMoney } from '../../../domain/rounding';
+import { allocateAmount } from '../../../domain/allocateAmount';
+import { sumBy } from '../../../domain/collections';
 import { listRoleColumns } from '../mapping/columnRoles';
 import { KNOWN_VAT_RATES, matchesTaxRate } from '../values/taxRates';
 import { createRejection } from './createLineReader';
 import { sumMagnitudes } from './readAdjustments';
-
-function sumField(lines, field) {
-  return lines.reduce((sum, line) => sum + line[field], 0);
-}
-
-/** Splits `amount` in proportion to the lines' amounts, into cents that add up to it. */
-function allocateAmount(amount, lines) {
-  if (amount === 0) return lines.map(() => 0);
-  const totalWeight = sumField(lines, 'amount');
-  let weight = 0;
-  let allocatedAmount = 0;
-  return lines.map((line) => {
-    weight += line.amount;
-    const share =
-      totalWeight > 0 ? roundMoney((amount * weight) / totalWeight) - allocatedAmount : 0;
-    allocatedAmount += share;
-    return share;
-  });
-}
 
 function readOrderValue(orderRows, columnIndexes, decimalMark) {
   if (columnIndexes[0] === null || columnIndexes.length === 0) return undefined;
@@ -49,18 +31,19 @@ export function priceOrder(lines, order, mapping) {
   if (statedDiscount === null) return rejectLines('invalid_discount', columns.orderDiscount);
   if (orderTax === null && isTaxAdded) return rejectLines('invalid_tax', columns.orderTax);
 
-  const lineDiscount = sumField(lines, 'discount');
+  const lineDiscount = sumBy(lines, (line) => line.discount);
   const overlap = mapping.isLineDiscountInOrderDiscount ? lineDiscount : 0;
   const orderDiscount = Math.max(0, (statedDiscount ?? 0) - overlap);
   const addedOrderTax = isTaxAdded ? (orderTax ?? 0) : 0;
   if (order.hasRejectedLine && orderDiscount + addedOrderTax > 0) {
     return rejectLines('incomplete_order', columns.orderId);
   }
-  const orderAmount = sumField(lines, 'amount') - lineDiscount - orderDiscount;
+  const orderAmount = sumBy(lines, (line) => line.amount) - lineDiscount - orderDiscount;
   if (orderAmount < -0.01) return rejectLines('invalid_discount', columns.orderDiscount);
 
-  const discountShares = allocateAmount(orderDiscount, lines);
-  const taxShares = allocateAmount(addedOrderTax, lines);
+  const weights = lines.map((line) => line.amount);
+  const discountShares = allocateAmount(orderDiscount, weights);
+  const taxShares = allocateAmount(addedOrderTax, weights);
   const includedRate =
     !isTaxAdded && orderTax > 0 ? findIncludedRate(orderAmount, orderTax) : undefined;
   return lines.map((line, index) => {
