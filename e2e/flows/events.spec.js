@@ -1,10 +1,10 @@
+import { pressLastButton } from '../support/controls';
 import {
   doubleRosePrice,
   fillEventDetails,
   fillField,
   findWhiteRoseRow,
   openEvents,
-  pressButton,
 } from '../support/events';
 import { expect, test } from '../support/fixtures';
 
@@ -29,26 +29,26 @@ async function readCoveredPct(page, t) {
 
 async function goBack(page, t, screenCount) {
   for (let index = 0; index < screenCount; index += 1)
-    await pressButton(page, t('common:actions.back'));
+    await pressLastButton(page, t('common:actions.back'));
 }
 
 async function quoteWedding(page, t) {
   await openEvents(page, t);
-  await pressButton(page, t('events:list.add'));
+  await pressLastButton(page, t('events:list.add'));
   await fillEventDetails(page, t, WEDDING);
-  await pressButton(page, t('events:form.addCompositions'));
-  await pressButton(page, new RegExp(`^${TABLE_CENTRE}`));
+  await pressLastButton(page, t('events:form.addCompositions'));
+  await pressLastButton(page, new RegExp(`^${TABLE_CENTRE}`));
   await fillField(page, t('events:line.quantity', { name: TABLE_CENTRE }), '12');
-  await pressButton(page, t('common:actions.done'));
-  await pressButton(page, t('common:actions.save'));
-  await pressButton(page, t('events:transitions.quote.action'));
+  await pressLastButton(page, t('common:actions.done'));
+  await pressLastButton(page, t('common:actions.save'));
+  await pressLastButton(page, t('events:transitions.quote.action'));
   await expect(page.getByTestId('quotedMargin')).toBeVisible();
 }
 
 async function orderFlowers(page, t) {
-  await pressButton(page, t('events:shopping.title'));
-  await pressButton(page, t('events:order.notAdded.action'));
-  await pressButton(page, t('events:order.added.action'));
+  await pressLastButton(page, t('events:shopping.title'));
+  await pressLastButton(page, t('events:order.notAdded.action'));
+  await pressLastButton(page, t('events:order.added.action'));
   const name = t('orders:line.eventQuantity', { name: 'Rose Avalanche', eventName: WEDDING.name });
   await expect(page.getByRole('textbox', { name })).toHaveValue('4');
 }
@@ -68,23 +68,23 @@ test('a florist quotes a wedding, orders its flowers and marks it done', async (
   await doubleRosePrice(page, t);
   await expect(await findWhiteRoseRow(page)).toContainText('48');
   await openEvents(page, t);
-  await pressButton(page, WEDDING.name);
+  await pressLastButton(page, WEDDING.name);
   await expect(page.getByRole('button', { name: t('events:updatePrices.action') })).toBeVisible();
   expect(await readTotal(page)).toBe(quotedTotal);
   expect(await readAmount(page.getByTestId('quotedMargin'))).toBe(quotedMargin);
   expect(await readAmount(page.getByTestId('currentMargin'))).toBeLessThan(quotedMargin);
 
-  await pressButton(page, t('events:transitions.book.action'));
-  await pressButton(page, t('events:transitions.book.confirm'));
+  await pressLastButton(page, t('events:transitions.book.action'));
+  await pressLastButton(page, t('events:transitions.book.confirm'));
   await orderFlowers(page, t);
   await goBack(page, t, 4);
   await openTab(page, t, 'Home');
   await expect(page.getByRole('button', { name: WEDDING.name })).toBeVisible();
   expect(await readCoveredPct(page, t)).toBe(initialCoveredPct);
 
-  await pressButton(page, WEDDING.name);
-  await pressButton(page, t('events:transitions.complete.action'));
-  await pressButton(page, t('events:transitions.complete.confirm'));
+  await pressLastButton(page, WEDDING.name);
+  await pressLastButton(page, t('events:transitions.complete.action'));
+  await pressLastButton(page, t('events:transitions.complete.confirm'));
   await expect(page.getByText(t('events:detail.recorded'))).toBeVisible();
   await goBack(page, t, 1);
   await expect.poll(() => readCoveredPct(page, t)).toBeGreaterThan(initialCoveredPct);

@@ -1,13 +1,8 @@
 import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 import { signUp } from '../support/account';
-import {
-  doubleRosePrice,
-  fillEventDetails,
-  fillField,
-  openEvents,
-  pressButton,
-} from '../support/events';
+import { pressLastButton } from '../support/controls';
+import { doubleRosePrice, fillEventDetails, fillField, openEvents } from '../support/events';
 import { expect, test } from '../support/fixtures';
 import { completeSetup } from '../support/setup';
 
@@ -21,7 +16,7 @@ async function scrollBy(page, distance) {
 /** The preview downloads a document as HTML, which this prints as the phone would. */
 async function printDocument(page, buttonName, fileName) {
   const download = page.waitForEvent('download');
-  await pressButton(page, buttonName);
+  await pressLastButton(page, buttonName);
   const printPage = await page.context().newPage();
   await printPage.setContent(await readFile(await (await download).path(), 'utf8'));
   const filePath = path.join(SCREENSHOTS_DIRECTORY, test.info().project.name, fileName);
@@ -38,7 +33,7 @@ test('a booked wedding', async ({ openDevice, t, capture }) => {
   await scrollBy(page, 150);
   await capture('home');
 
-  await pressButton(page, /Camille/);
+  await pressLastButton(page, /Camille/);
   await waitForText(t('events:margin.title'));
   await capture('detail');
   await scrollBy(page, 480);
@@ -48,47 +43,47 @@ test('a booked wedding', async ({ openDevice, t, capture }) => {
   await printDocument(page, t('events:quote.title'), 'events-quote.pdf');
   await printDocument(page, t('events:workshop.label'), 'events-workshop.pdf');
 
-  await pressButton(page, t('events:shopping.title'));
+  await pressLastButton(page, t('events:shopping.title'));
   await waitForText(t('events:shopping.outlay'));
   await capture('shopping');
-  await pressButton(page, t('events:order.notAdded.action'));
+  await pressLastButton(page, t('events:order.notAdded.action'));
   await waitForText(t('events:order.added.message'));
   await capture('shopping-added');
-  await pressButton(page, t('events:order.added.action'));
+  await pressLastButton(page, t('events:order.added.action'));
   await waitForText(/Camille/);
   await capture('order-form');
-  await pressButton(page, t('common:actions.back'));
-  await pressButton(page, t('common:actions.back'));
+  await pressLastButton(page, t('common:actions.back'));
+  await pressLastButton(page, t('common:actions.back'));
 
-  await pressButton(page, t('common:actions.edit'));
+  await pressLastButton(page, t('common:actions.edit'));
   await page.getByRole('textbox', { name: /table/ }).fill('20');
   await scrollBy(page, 330);
   await capture('form-lines');
   await scrollBy(page, 2000);
   await capture('form-totals');
-  await pressButton(page, t('common:actions.save'));
-  await pressButton(page, t('events:shopping.title'));
+  await pressLastButton(page, t('common:actions.save'));
+  await pressLastButton(page, t('events:shopping.title'));
   await waitForText(t('events:order.outdated.message'));
   await capture('shopping-outdated');
-  await pressButton(page, t('common:actions.back'));
+  await pressLastButton(page, t('common:actions.back'));
 
-  await pressButton(page, t('events:transitions.complete.action'));
+  await pressLastButton(page, t('events:transitions.complete.action'));
   await capture('confirm-done');
-  await pressButton(page, t('events:transitions.complete.confirm'));
+  await pressLastButton(page, t('events:transitions.complete.confirm'));
   await scrollBy(page, -2000);
   await waitForText(t('events:detail.recorded'));
   await capture('detail-done');
 
-  await pressButton(page, t('common:actions.more'));
-  await pressButton(page, t('common:actions.duplicate'));
-  await pressButton(page, t('events:form.addCompositions'));
+  await pressLastButton(page, t('common:actions.more'));
+  await pressLastButton(page, t('common:actions.duplicate'));
+  await pressLastButton(page, t('events:form.addCompositions'));
   await page
     .getByRole('dialog')
     .getByText(/mimosa/i)
     .waitFor();
   await capture('picker');
-  await pressButton(page, t('common:actions.done'));
-  await pressButton(page, t('common:actions.save'));
+  await pressLastButton(page, t('common:actions.done'));
+  await pressLastButton(page, t('common:actions.save'));
   await expect(page.getByText(t('events:transitions.quote.action'))).toBeVisible();
   await page.reload();
   await openEvents(page, t);
@@ -101,26 +96,26 @@ test('a new shop', async ({ openDevice, t, capture }) => {
   await signUp(page, t);
   await completeSetup(page, t);
   await openEvents(page, t);
-  await pressButton(page, t('premium:startTrial', { dayCount: 14 }));
+  await pressLastButton(page, t('premium:startTrial', { dayCount: 14 }));
   await expect(page.getByText(t('events:list.emptyTitle'))).toBeVisible();
   await capture('empty');
 
-  await pressButton(page, t('events:list.add'));
-  await pressButton(page, t('common:actions.save'));
+  await pressLastButton(page, t('events:list.add'));
+  await pressLastButton(page, t('common:actions.save'));
   await capture('form-errors');
   const name = 'Golden anniversary of Marie-Charlotte and Jean-Baptiste de La Rochefoucauld';
   await fillEventDetails(page, t, { name, client: 'La Rochefoucauld', date: '2099-09-26' });
-  await pressButton(page, t('events:form.addFee'));
-  await pressButton(page, t('events:fee.presets.hire'));
+  await pressLastButton(page, t('events:form.addFee'));
+  await pressLastButton(page, t('events:fee.presets.hire'));
   await page.getByRole('dialog').getByRole('textbox').last().fill('128450');
   await capture('fee');
-  await pressButton(page, t('common:actions.add'));
+  await pressLastButton(page, t('common:actions.add'));
   await fillField(page, t('events:discount.label'), '10');
-  await pressButton(page, t('common:actions.save'));
-  await pressButton(page, t('common:actions.more'));
+  await pressLastButton(page, t('common:actions.save'));
+  await pressLastButton(page, t('common:actions.more'));
   await capture('menu');
-  await pressButton(page, t('events:transitions.cancel.action'));
-  await pressButton(page, t('events:transitions.cancel.confirm'));
+  await pressLastButton(page, t('events:transitions.cancel.action'));
+  await pressLastButton(page, t('events:transitions.cancel.confirm'));
   await expect(page.getByText(t('events:transitions.resume.action'))).toBeVisible();
   await capture('detail-cancelled');
 });

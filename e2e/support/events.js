@@ -1,6 +1,4 @@
-export function pressButton(page, name) {
-  return page.getByRole('button', { name }).last().click();
-}
+import { pressLastButton } from './controls';
 
 export function fillField(page, name, text) {
   return page.getByRole('textbox', { name, exact: true }).last().fill(text);
@@ -8,7 +6,7 @@ export function fillField(page, name, text) {
 
 export async function openEvents(page, t) {
   await page.getByRole('tab', { name: t('more:tabs.Compositions') }).click();
-  await pressButton(page, t('compositions:list.events'));
+  await pressLastButton(page, t('compositions:list.events'));
 }
 
 /** Fills the top of the event form. */
@@ -17,19 +15,19 @@ export async function fillEventDetails(page, t, { name, client, date }) {
   await fillField(page, t('events:fields.client'), client);
   await page.getByRole('button', { name: t('events:fields.date'), exact: true }).click();
   await page.getByLabel('Pick a date').fill(date);
-  await pressButton(page, t('common:actions.done'));
+  await pressLastButton(page, t('common:actions.done'));
 }
 
 /** Doubles the price of the demo shop's white roses, from any tab, and returns to the Stock tab. */
 export async function doubleRosePrice(page, t) {
   await page.getByRole('tab', { name: t('more:tabs.Stock') }).click();
   await (await findWhiteRoseRow(page)).click();
-  await pressButton(page, t('common:actions.edit'));
+  await pressLastButton(page, t('common:actions.edit'));
   const price = page.getByRole('textbox', { name: t('catalogue:form.packPrice.stem') });
   await price.fill(String(2 * Number((await price.inputValue()).replace(',', '.'))));
-  await pressButton(page, t('common:actions.save'));
+  await pressLastButton(page, t('common:actions.save'));
   await price.waitFor({ state: 'hidden' });
-  await pressButton(page, t('common:actions.back'));
+  await pressLastButton(page, t('common:actions.back'));
 }
 
 /** The Stock tab is virtualized, so this scrolls until the row exists. */

@@ -9,6 +9,7 @@ export { Chip } from './Chip';
 export { ChipRow } from './ChipRow';
 export { Columns } from './Columns';
 export { Divider } from './Divider';
+export { EditorActions } from './EditorActions';
 export { EmptyState } from './EmptyState';
 export { ErrorFallback } from './ErrorFallback';
 export { ErrorState } from './ErrorState';

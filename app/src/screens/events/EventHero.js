@@ -1,8 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText, Badge, Icon, Row, Stat } from '../../components';
-import { HeroCard } from '../../components/HeroCard';
+import { AppText, Badge, HeroCard, Icon, Row, Stat } from '../../components';
 import { Spacing } from '../../constants/theme';
 import { getQuoteTotalLabel } from '../../documents/listQuoteTotalRows';
 import { useFormat } from '../../hooks/useFormat';

@@ -2,11 +2,10 @@ import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import fieldLimits from '../../api/fieldLimits.json';
-import { BottomSheet, ChipRow, NumberField, TextField } from '../../components';
+import { BottomSheet, ChipRow, EditorActions, NumberField, TextField } from '../../components';
 import { useConfirmedClose } from '../../hooks/useConfirmedClose';
 import { useFormat } from '../../hooks/useFormat';
 import { VatRateField } from '../compositions/VatRateField';
-import { EditorActions } from '../purchases/EditorActions';
 
 const PRESET_KEYS = ['delivery', 'setUp', 'hire'];
 

@@ -3,20 +3,18 @@ import { useTranslation } from 'react-i18next';
 
 import { Banner, Button } from '../../components';
 import { addEventToOrder } from '../../db/events/eventShoppingList';
-import { useErrorMessage } from '../../hooks/useErrorMessage';
+import { useErrorToast } from '../../hooks/useErrorToast';
 import { useStoreMutation } from '../../hooks/useStoreMutation';
-import { useToast } from '../../hooks/useToast';
 
 /** Says how the Order form compares with the shopping list, and offers the next step. */
 export function OrderFooter({ eventId, orderState }) {
   const { t } = useTranslation('events');
   const navigation = useNavigation();
-  const toast = useToast();
-  const getErrorMessage = useErrorMessage('events');
+  const showError = useErrorToast('events');
   const mutation = useStoreMutation(addEventToOrder);
 
   function addToOrder() {
-    return mutation.mutateAsync(eventId).catch((error) => toast.error(getErrorMessage(error)));
+    return mutation.mutateAsync(eventId).catch(showError);
   }
 
   const { tone, variant, onPress } = {

@@ -1,4 +1,4 @@
-import { screen, userEvent, within } from '@testing-library/react-native';
+import { screen, within } from '@testing-library/react-native';
 import {
   addWedding,
   doubleRosePrice,
@@ -7,7 +7,7 @@ import {
 } from '../../../test/eventBuilders';
 import { grantPremium } from '../../../test/grantPremium';
 import { renderApp, runAndSettle } from '../../../test/renderApp';
-import { pressControl, typeText, waitForRoute } from '../../../test/screenActions';
+import { openDialog, pressControl, typeText, waitForRoute } from '../../../test/screenActions';
 import { updateRecords } from '../../db/recordStore/saveRecords';
 
 function renderWedding(routeName, fields) {
@@ -21,11 +21,6 @@ function renderWedding(routeName, fields) {
 }
 
 const readWedding = ({ store, seeded }) => readEvent(store, seeded.event);
-
-/** Unlike `pressControl`, this does not wait for the handler, which waits for the dialog's answer. */
-async function openDialog(name) {
-  await userEvent.press(await screen.findByRole('button', { name }));
-}
 
 function receiveChanges({ store, seeded }, changes) {
   return runAndSettle(() =>

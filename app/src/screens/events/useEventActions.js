@@ -8,7 +8,7 @@ import {
   setEventStatus,
   updateEventPrices,
 } from '../../db/events/eventRepository';
-import { useErrorMessage } from '../../hooks/useErrorMessage';
+import { useErrorToast } from '../../hooks/useErrorToast';
 import { useFormat } from '../../hooks/useFormat';
 import { useStoreMutation } from '../../hooks/useStoreMutation';
 import { useToast } from '../../hooks/useToast';
@@ -36,7 +36,7 @@ export function useEventActions(event, quote) {
   const format = useFormat();
   const toast = useToast();
   const { confirm } = useDialog();
-  const getErrorMessage = useErrorMessage('events');
+  const showError = useErrorToast('events');
   const writeWithUndo = useUndoableWrite('events');
   const mutation = useStoreMutation((db, write) => write(db));
   const total = format.money(quote.totalTTC);
@@ -48,7 +48,7 @@ export function useEventActions(event, quote) {
       toast.success(message);
       return savedEvent;
     } catch (error) {
-      toast.error(getErrorMessage(error));
+      showError(error);
       return null;
     }
   }

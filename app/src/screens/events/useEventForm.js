@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { saveEvent } from '../../db/events/eventRepository';
 import { fromFormValues, pickEventChanges, toFormValues } from '../../domain/eventFormValues';
 import { buildQuote } from '../../domain/quote';
-import { useErrorMessage } from '../../hooks/useErrorMessage';
+import { useErrorToast } from '../../hooks/useErrorToast';
 import { useStoreMutation } from '../../hooks/useStoreMutation';
 import { useToast } from '../../hooks/useToast';
 import { useUnsavedChangesGuard } from '../../hooks/useUnsavedChangesGuard';
@@ -16,7 +16,7 @@ export function useEventForm(sourceEvent, costing) {
   const { t } = useTranslation('events');
   const navigation = useNavigation();
   const toast = useToast();
-  const getErrorMessage = useErrorMessage('events');
+  const showError = useErrorToast('events');
   const mutation = useStoreMutation(saveEvent);
 
   const [initialEvent] = useState(sourceEvent);
@@ -47,7 +47,7 @@ export function useEventForm(sourceEvent, costing) {
         leaveScreen(() => navigation.replace('EventDetail', { id }));
       }
     } catch (error) {
-      toast.error(getErrorMessage(error));
+      showError(error);
     }
   }
 

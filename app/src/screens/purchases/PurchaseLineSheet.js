@@ -1,13 +1,12 @@
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { AppText, BottomSheet } from '../../components';
+import { AppText, BottomSheet, EditorActions } from '../../components';
 import { createPurchaseLine, fromLineDraft } from '../../domain/purchaseLineDraft';
 import { getLineTotal } from '../../domain/purchases';
 import { useConfirmedClose } from '../../hooks/useConfirmedClose';
 import { useFormat } from '../../hooks/useFormat';
 import { ItemSummary } from '../stock/ItemSummary';
-import { EditorActions } from './EditorActions';
 import { PurchaseLineFields } from './PurchaseLineFields';
 import { useLastPriceLabel } from './useLastPriceLabel';
 import { useLineForm } from './useLineForm';

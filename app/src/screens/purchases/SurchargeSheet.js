@@ -2,9 +2,8 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import fieldLimits from '../../api/fieldLimits.json';
-import { BottomSheet, NumberField, TextField } from '../../components';
+import { BottomSheet, EditorActions, NumberField, TextField } from '../../components';
 import { useConfirmedClose } from '../../hooks/useConfirmedClose';
-import { EditorActions } from './EditorActions';
 
 /** Edits `surcharge` (`{label, amount}`), or a new one without it. Mount it to show it. */
 export function SurchargeSheet({ surcharge, onSave, onRemove, onClose }) {

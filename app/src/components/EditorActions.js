@@ -1,8 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
-import { Button, Columns } from '../../components';
+import { Button } from './Button';
+import { Columns } from './Columns';
 
-/** The buttons of the line and surcharge sheets. Remove is shown only with `onRemove`. */
+/** The buttons of a sheet that edits one entry of a list. Remove is shown only with `onRemove`. */
 export function EditorActions({ submitLabel, onSubmit, onRemove }) {
   const { t } = useTranslation();
   return (
