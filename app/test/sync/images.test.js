@@ -93,7 +93,7 @@ test('an upload waits while offline, and counts as a waiting change', async () =
   expect(device.engine.getStatus()).toMatchObject({ pendingCount: 0, imageErrorCode: null });
 });
 
-test('rule 8: finishing an upload writes no record', async () => {
+test('finishing an upload writes no record', async () => {
   const device = await shop.startDevice();
   refuseUploads(device);
   await saveScannedPurchase(device);
@@ -146,7 +146,7 @@ test('a slow upload does not delay records', async () => {
   expect(shop.listServerRecords()).toHaveLength(2);
 });
 
-describe('rule 10: after a restore', () => {
+describe('after a restore', () => {
   test('a device uploads its images again', async () => {
     const device = await shop.startDevice();
     const restoreBackup = shop.server.createBackup();

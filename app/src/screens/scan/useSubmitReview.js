@@ -5,9 +5,8 @@ import { useDialog } from '../../context/DialogContext';
 import { useServices } from '../../context/ServicesContext';
 import { useSyncEngine } from '../../context/SyncContext';
 import { saveReviewRecords } from '../../db/scan/saveReviewRecords';
-import { useErrorMessage } from '../../hooks/useErrorMessage';
+import { useErrorToast } from '../../hooks/useErrorToast';
 import { useFormat } from '../../hooks/useFormat';
-import { useToast } from '../../hooks/useToast';
 import { useUnsavedChangesGuard } from '../../hooks/useUnsavedChangesGuard';
 import { toPurchaseFields } from '../../importers/invoice/review/toPurchaseFields';
 import { getReviewTotals } from '../../importers/invoice/review/totals';
@@ -17,11 +16,10 @@ import { useConfirmPurchase } from '../purchases/useConfirmPurchase';
 export function useSubmitReview(uris) {
   const { t } = useTranslation('scan');
   const format = useFormat();
-  const toast = useToast();
   const { confirm } = useDialog();
   const { createId } = useServices();
   const { images } = useSyncEngine();
-  const getErrorMessage = useErrorMessage('scan');
+  const showError = useErrorToast('scan');
   const submitPurchase = useConfirmPurchase(useUnsavedChangesGuard(true));
   // A second attempt reuses the reduced copies of the first.
   const scanImageRef = useRef(null);
@@ -62,7 +60,7 @@ export function useSubmitReview(uris) {
         saveReviewRecords(db, review, purchase),
       );
     } catch (error) {
-      toast.error(getErrorMessage(error));
+      showError(error);
     }
   };
 }

@@ -54,7 +54,7 @@ function linkToPrevious(token, previous) {
   }
 }
 
-function tokenize(text, left, characterWidth) {
+function splitIntoTokens(text, left, characterWidth) {
   const tokens = [];
   for (const { 0: word, index } of text.matchAll(WORD)) {
     if (CURRENCY.test(word)) continue;
@@ -94,7 +94,7 @@ export function splitIntoCells({ text, left, right, y, height }) {
   const characterWidth = (right - left) / text.length;
   return [...text.matchAll(CELL_TEXT)]
     .filter(([cellText]) => /[a-z\d@×%]/i.test(cellText))
-    .map((match) => tokenize(match[0], left + match.index * characterWidth, characterWidth))
+    .map((match) => splitIntoTokens(match[0], left + match.index * characterWidth, characterWidth))
     .filter((tokens) => tokens.length > 0)
     .map((tokens) => ({
       text: joinTokens(tokens),
