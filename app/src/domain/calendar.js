@@ -1,7 +1,6 @@
 // A calendar date is a `YYYY-MM-DD` string in the device's time zone. Strings compare in date order.
 import { addDays } from 'date-fns/addDays';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
-import { lightFormat } from 'date-fns/lightFormat';
 
 /** Returns the Date at `hour` local time on `date`. */
 export function parseDate(date, hour = 0, minute = 0, second = 0) {
@@ -11,7 +10,9 @@ export function parseDate(date, hour = 0, minute = 0, second = 0) {
 
 /** @param {Date | number} time A Date, or epoch milliseconds. */
 export function toDateString(time) {
-  return lightFormat(time, 'yyyy-MM-dd');
+  const date = new Date(time);
+  const pad = (value, length) => String(value).padStart(length, '0');
+  return `${pad(date.getFullYear(), 4)}-${pad(date.getMonth() + 1, 2)}-${pad(date.getDate(), 2)}`;
 }
 
 export function shiftDate(date, dayCount) {

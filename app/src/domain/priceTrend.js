@@ -15,6 +15,17 @@ export function isPriceJump(previousUnitPrice, unitPrice) {
   );
 }
 
+/** The date whose price a change is measured against. */
+export function getComparisonDate(today) {
+  return shiftDate(today, -CHANGE_DAY_COUNT);
+}
+
+/** The change between two price entries, or null unless the earlier one is a real price. */
+export function getPriceChangePct(earlierEntry, latestEntry) {
+  if (!earlierEntry || earlierEntry.source === 'estimate') return null;
+  return getChangePct(getUnitPrice(earlierEntry), getUnitPrice(latestEntry));
+}
+
 /**
  * Returns `points`, the last real unit price of each date for a year (two at least, if the item has
  * them), and `changePct` against the price in force 30 days earlier, or null if there was none.
@@ -27,10 +38,10 @@ export function getPriceTrend(entries, today) {
 
   const graphStart = shiftDate(today, -GRAPH_DAY_COUNT);
   const recentPoints = allPoints.filter((point) => point.date >= graphStart);
-  const comparisonDate = shiftDate(today, -CHANGE_DAY_COUNT);
-  const earlierPoint = allPoints.findLast((point) => point.date <= comparisonDate);
+  const comparisonDate = getComparisonDate(today);
+  const earlierEntry = entries.findLast((entry) => entry.date <= comparisonDate);
   return {
     points: recentPoints.length >= 2 ? recentPoints : allPoints.slice(-2),
-    changePct: getChangePct(earlierPoint?.unitPrice, allPoints.at(-1)?.unitPrice),
+    changePct: getPriceChangePct(earlierEntry, entries.at(-1)),
   };
 }

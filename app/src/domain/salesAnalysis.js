@@ -1,4 +1,4 @@
-import { countDays, shiftDate } from './calendar';
+import { shiftDate } from './calendar';
 import { addToTotal } from './collections';
 import { getMarginPct } from './pricing';
 import { removeNoise } from './rounding';
@@ -46,8 +46,8 @@ export function rankCompositions(compositionTotals, settings) {
 export function buildMarginSeries(period, dailyTotals, settings) {
   const getBucketDate = (date) => (period.kind === 'year' ? `${date.slice(0, 7)}-01` : date);
   const margins = new Map();
-  for (let index = 0; index < countDays(period.start, period.end); index += 1) {
-    margins.set(getBucketDate(shiftDate(period.start, index)), 0);
+  for (let date = period.start; date <= period.end; date = shiftDate(date, 1)) {
+    margins.set(getBucketDate(date), 0);
   }
   for (const day of summarizeSales(dailyTotals, settings).groups) {
     addToTotal(margins, getBucketDate(day.date), day.margin);

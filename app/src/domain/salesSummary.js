@@ -18,6 +18,11 @@ function getCostRatio(groups, settings) {
   return 1 / (getCoefficient(settings) * (1 + settings.designFeePct / 100));
 }
 
+/** The share of sales whose cost is estimated, in percent. */
+export function getEstimatedSharePct({ salesHT, unlinkedSalesHT }) {
+  return salesHT > 0 ? Math.min(100, (unlinkedSalesHT / salesHT) * 100) : 0;
+}
+
 /**
  * Adds up a period's sales. The cost of unlinked sales is estimated from the linked ones, or from
  * the pricing method when there are none.
@@ -37,7 +42,7 @@ export function summarizeSales(groups, settings) {
     materialCost: sumField('materialCost'),
     unlinkedSalesHT,
     estimatedCost: unlinkedSalesHT * costRatio,
-    estimatedSharePct: salesHT > 0 ? Math.min(100, (unlinkedSalesHT / salesHT) * 100) : 0,
+    estimatedSharePct: getEstimatedSharePct({ salesHT, unlinkedSalesHT }),
     margin: sumBy(groups, getMargin),
     groups: groups.map((group) => ({ ...group, margin: getMargin(group) })),
   };

@@ -1,11 +1,10 @@
 import { parseDate, shiftDate, toDateString } from '../../domain/calendar';
 import { groupBy, sumBy } from '../../domain/collections';
 import { removeNoise } from '../../domain/rounding';
-import { summarizeSales } from '../../domain/salesSummary';
+import { getEstimatedSharePct } from '../../domain/salesSummary';
 import { hasTooManyUnlinkedSales, summarizeWaste } from '../../domain/waste';
 import { getEntities } from '../recordStore/readRecords';
-import { listDailyTotals } from '../salesTotalsRepository';
-import { getSettings } from '../settingsRepository';
+import { getSalesHT } from '../salesTotalsRepository';
 import { listUnitPricesOnDates } from './listUnitPricesOnDates';
 
 const OUTFLOW_IN_RANGE = 'deleted = 0 AND delta < 0 AND at >= ? AND at < ?';
@@ -47,8 +46,8 @@ export async function loadWaste(db, period) {
   const discardsByItemId = groupBy(await listDiscards(db, timeRange), (move) => move.itemId);
   const itemIds = [...discardsByItemId.keys()];
   const soldQuantities = await getSoldQuantities(db, itemIds, timeRange);
-  const sales = summarizeSales(await listDailyTotals(db, period), await getSettings(db));
-  const isReliable = !hasTooManyUnlinkedSales(sales.estimatedSharePct);
+  const sales = await getSalesHT(db, period);
+  const isReliable = !hasTooManyUnlinkedSales(getEstimatedSharePct(sales));
 
   const entries = (await getEntities(db, 'item', itemIds))
     .map((item) =>

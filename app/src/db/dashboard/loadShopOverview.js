@@ -1,31 +1,31 @@
 import { countLowItems } from '../../domain/orderForm';
 import { getOrderedQuantities } from '../../domain/ordering';
-import { getPriceTrend } from '../../domain/priceTrend';
+import { getComparisonDate, getPriceChangePct } from '../../domain/priceTrend';
 import { isInSeason, listPromotions, rankSeasonalItems } from '../../domain/seasonal';
 import { loadCosting } from '../compositionRepository';
 import { listOrdersByStatus } from '../orderRepository';
-import { getPriceHistories } from '../priceRepository';
+import { getLatestPrices } from '../priceRepository';
 import { getStockLevels } from '../stockRepository';
 import { listFirstSteps } from './firstSteps';
 
 async function listSeasonalItems(db, items) {
   const seasonalItems = items.filter((item) => isInSeason(item, db.today));
-  const histories = await getPriceHistories(
-    db,
-    seasonalItems.map((item) => item.id),
-  );
+  const earlierPrices = await getLatestPrices(db, {
+    itemIds: seasonalItems.map((item) => item.id),
+    maxDate: getComparisonDate(db.today),
+  });
   return rankSeasonalItems(
-    seasonalItems.map((item) => {
-      const { changePct } = getPriceTrend(histories.get(item.id) ?? [], db.today);
-      return { ...item, changePct };
-    }),
+    seasonalItems.map((item) => ({
+      ...item,
+      changePct: getPriceChangePct(earlierPrices.get(item.id), item.price),
+    })),
   );
 }
 
 async function countLowStockItems(db, items) {
   const levels = await getStockLevels(db);
   return countLowItems({
-    items: items.map((item) => ({ ...item, ...levels.get(item.id) })),
+    items: items.map((item) => Object.assign(item, levels.get(item.id))),
     orderedQuantities: getOrderedQuantities(await listOrdersByStatus(db, 'sent')),
   });
 }
