@@ -128,6 +128,22 @@ func TestPushReportsTheVersionsAroundIt(t *testing.T) {
 	assert.Equal(t, client.Pull(cursor).Version, response.Version)
 }
 
+func TestBatchOfSeveralStatementsReportsTheVersionsAroundAllOfIt(t *testing.T) {
+	client := servertest.StartCluster(t).SignUp()
+	first := client.Push(servertest.NewFixedCost("Rent"))
+	batch := make([]servertest.Record, 1200)
+	for index := range batch {
+		batch[index] = servertest.NewFixedCost("Wages")
+	}
+
+	response := client.Push(batch...)
+
+	page := client.Pull(response.PreviousVersion)
+	assert.Equal(t, first.Version, response.PreviousVersion)
+	assert.Equal(t, batch, page.Records)
+	assert.Equal(t, page.Version, response.Version)
+}
+
 func TestStalePushLeavesTheVersion(t *testing.T) {
 	client := servertest.StartCluster(t).SignUp()
 	record := servertest.NewFixedCost("Rent")

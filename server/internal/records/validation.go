@@ -16,7 +16,7 @@ const (
 	maxRecordBytes = 256 << 10
 	maxClockSkew   = time.Minute
 	// validationChunkSize is how many records one goroutine validates.
-	validationChunkSize = 250
+	validationChunkSize = 125
 )
 
 type recordKey struct {
@@ -33,11 +33,7 @@ type pushedRecord struct {
 }
 
 // validateRecords sets the result of each record that is rejected or dated in the future.
-func (s *Store) validateRecords(documents []api.Record) []*pushedRecord {
-	batch := make([]*pushedRecord, len(documents))
-	for index, document := range documents {
-		batch[index] = &pushedRecord{document: document}
-	}
+func (s *Store) validateRecords(batch []*pushedRecord) {
 	latestTimestamp := s.Now().Add(maxClockSkew).UnixMilli()
 	var group sync.WaitGroup
 	for chunk := range slices.Chunk(batch, validationChunkSize) {
@@ -52,7 +48,6 @@ func (s *Store) validateRecords(documents []api.Record) []*pushedRecord {
 		})
 	}
 	group.Wait()
-	return batch
 }
 
 // parseRecord validates the record's document, and sets its key and timestamp.
