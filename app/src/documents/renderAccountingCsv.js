@@ -1,4 +1,5 @@
 import { ACCOUNT_KEYS, postPurchase, postSales } from '../domain/journal';
+import { capitalize } from '../formatting/capitalize';
 import { renderCsv, toMoneyCell, toNumberCell } from './csv';
 
 const LIST_COLUMNS = 'date type reference counterparty label amountHT rate tax amountTTC';
@@ -22,10 +23,9 @@ function translateEntryTexts(t) {
 
 /** Dates are `YYYY-MM-DD`, which Excel reads under every regional setting. */
 function renderRowsByDate(columnNames, rows, { t, format, dialect }) {
-  const header = columnNames.split(' ').map((name) => {
-    const title = t(`columns.${name}`, format.taxTerms);
-    return title[0].toUpperCase() + title.slice(1);
-  });
+  const header = columnNames
+    .split(' ')
+    .map((name) => capitalize(t(`columns.${name}`, format.taxTerms)));
   rows.sort(
     ([leftDate], [rightDate]) => Number(leftDate > rightDate) - Number(leftDate < rightDate),
   );

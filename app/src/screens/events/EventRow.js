@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Badge, ListRow } from '../../components';
 import { countDays } from '../../domain/calendar';
 import { isOpenEvent } from '../../domain/events';
+import { capitalize } from '../../formatting/capitalize';
 import { useFormat } from '../../hooks/useFormat';
 import { DateTile } from './DateTile';
 
@@ -29,7 +30,7 @@ export function EventRow({ event, today, hasStatus = true }) {
   function describeDate() {
     if (isOverdue) return t('list.overdue');
     if (!isOpen || dayCount < 0 || dayCount > MAXIMUM_COUNTDOWN_DAY_COUNT) {
-      return format.monthYear(event.date);
+      return capitalize(format.monthYear(event.date));
     }
     return dayCount === 0 ? t('days.today') : t('list.inDays', { count: dayCount });
   }

@@ -5,6 +5,7 @@ import { CardList, EmptyState, QueryView, Screen } from '../../components';
 import { listOrders } from '../../db/orders/listOrders';
 import { toDateString } from '../../domain/calendar';
 import { groupBy } from '../../domain/collections';
+import { capitalize } from '../../formatting/capitalize';
 import { useFormat } from '../../hooks/useFormat';
 import { usePagedStoreQuery } from '../../hooks/usePagedStoreQuery';
 import { OrderRow } from './OrderRow';
@@ -16,7 +17,7 @@ export function OrderHistoryScreen({ navigation }) {
 
   function buildSections(orders) {
     const groups = groupBy(orders, ({ status, sentAt }) =>
-      status === 'sent' ? t('status.sent') : format.monthYear(toDateString(sentAt)),
+      status === 'sent' ? t('status.sent') : capitalize(format.monthYear(toDateString(sentAt))),
     );
     return Array.from(groups, ([title, items]) => ({ title, items }));
   }

@@ -23,7 +23,7 @@ export function PurchaseTotals({ purchase }) {
         <>
           <ValueRow label={capitalize(format.taxName)} value={format.money(purchase.taxAmount)} />
           <ValueRow
-            label={t('totalWithTax', { tax: format.taxName })}
+            label={t('totalWithTax', format.taxTerms)}
             value={format.money(getPurchaseTotalTTC(purchase))}
             isTotal
           />

@@ -6,7 +6,7 @@ import { useFormat } from '../../hooks/useFormat';
 /** The label of `totalHT`. A shop that is not registered for tax types its prices as paid. */
 export function useTotalLabel() {
   const { t } = useTranslation('purchases');
-  const { taxName } = useFormat();
+  const { taxTerms } = useFormat();
   const { isVatRegistered } = useSettings();
-  return isVatRegistered ? t('totalBeforeTax', { tax: taxName }) : t('total');
+  return isVatRegistered ? t('totalBeforeTax', taxTerms) : t('total');
 }
