@@ -68,4 +68,8 @@ module.exports = {
   projects: [nodeProject, createPlatformProject('ios'), createPlatformProject('android')],
   // The first render in a file compiles its modules when the cache is cold.
   testTimeout: 120_000,
+  // The default leaves one core idle, which on two cores means no parallelism.
+  maxWorkers: '100%',
+  // A worker retains each rendered test file's module registry.
+  workerIdleMemoryLimit: '1500MB',
 };

@@ -11,6 +11,7 @@ export const baseConfig = {
   outputDir: path.join(__dirname, '../../test-results'),
   forbidOnly: Boolean(process.env.CI),
   reporter: 'list',
+  workers: 2,
   timeout: 180_000,
   expect: { timeout: 20_000 },
   use: {
