@@ -33,18 +33,20 @@ const DIFFICULT_INVOICE = layOutFragments([
   '',
   '                             Total HT          247,10',
 ]);
+const BASKET_NAMES = { en: 'Wicker basket', fr: 'Panier en osier' };
 // The demo shop has this supplier's invoice D2080, and an open order with it.
-const DUPLICATE_RECEIPT = layOutFragments([
-  'Floridépôt Garonne',
-  'Facture N° D2080',
-  '',
-  'Désignation             Qté  Unité  PU TTC  Total TTC',
-  'Vase en verre             6  Pièce    4,80      28,80',
-  'Panier en osier           4  Pièce    7,20      28,80',
-  '',
-  '                             Total TTC          59,40',
-  '                             dont TVA 20 %       9,90',
-]);
+const layOutDuplicateReceipt = (basketName) =>
+  layOutFragments([
+    'Floridépôt Garonne',
+    'Facture N° D2080',
+    '',
+    'Désignation             Qté  Unité  PU TTC  Total TTC',
+    'Vase en verre             6  Pièce    4,80      28,80',
+    `${basketName.padEnd(25)} 4  Pièce    7,20      28,80`,
+    '',
+    '                             Total TTC          59,40',
+    '                             dont TVA 20 %       9,90',
+  ]);
 
 async function openScan(page, t) {
   await pressButton(page, t('purchases:scan'));
@@ -117,13 +119,13 @@ test('capture and review', async ({ openDevice, t, capture }) => {
   await capture('14-no-lines');
 });
 
-test('review warnings', async ({ openDevice, t, capture }) => {
+test('review warnings', async ({ openDevice, t, capture, language }) => {
   test.slow();
   const page = await openDevice({ demo: true });
   await openPurchases(page, t);
   await openScan(page, t);
   await choosePhotos(page, t('scan:capture.pickPhotos'), FRENCH_INVOICE_SCAN);
-  await readInvoice(page, t, DUPLICATE_RECEIPT);
+  await readInvoice(page, t, layOutDuplicateReceipt(BASKET_NAMES[language]));
   await waitForReview(page, t);
   await expect(page.getByText(t('purchases:form.openDuplicate'))).toBeVisible();
   await capture('15-duplicate-and-tax');

@@ -31,7 +31,7 @@ test('levels, history and count', async ({ openDevice, t, capture }) => {
   await goBack();
   await goBack();
 
-  await pressButton(page, t('stock:shortcuts.StockCount'));
+  await page.getByRole('button', { name: t('stock:shortcuts.StockCount'), exact: true }).click();
   const input = page.getByLabel(t('stock:count.input', { name: '' }).trim());
   await expect(input).toBeFocused();
   for (const text of ['28', '52', '7']) {
