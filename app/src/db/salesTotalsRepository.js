@@ -4,6 +4,7 @@ const UNLINKED_TOTAL = `total(${SALE_HT})
 const SALES_IN_RANGE = 'FROM sales WHERE deleted = 0 AND is_excluded = 0 AND date BETWEEN ? AND ?';
 
 // These columns and this filter are all in the index sales_by_date, so no query reads the table.
+// costedSalesHT subtracts the few sales with a null or zero cost, to avoid a second sum of the rest.
 const TOTALS_IN_RANGE = `
   count(*) AS saleCount, total(total_ttc) AS totalTTC,
   total(${SALE_HT}) AS salesHT, total(material_cost_ht) AS materialCost,

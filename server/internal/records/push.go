@@ -75,6 +75,7 @@ func (s *Store) storeBatch(db *gorm.DB, accountID uuid.UUID, schemaVersion int, 
 	return response, err
 }
 
+// isValid reports whether record passed validation. After the upsert, an empty status means stale.
 func isValid(record *pushedRecord) bool {
 	return record.result.Status == "" || record.result.Status == api.PushResultStatusAccepted
 }
